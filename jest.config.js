@@ -1,0 +1,31 @@
+const shippedAsModules = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@notifee',
+  'lucide-react-native',
+  'standard-navigation',
+  'htmlparser2',
+  'dom',
+  'entities',
+  'age-encryption',
+  'cctv-age',
+  '@exodus',
+  '@noble',
+  '@scure',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/__tests__', '<rootDir>/src'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${shippedAsModules.join('|')}))`],
+  testTimeout: 120_000,
+  collectCoverageFrom: ['src/**/*.{ts,tsx}'],
+  coverageReporters: ['text-summary', 'json-summary', 'lcov'],
+  coverageThreshold: { global: { lines: 90 } },
+};
