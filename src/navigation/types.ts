@@ -1,0 +1,27 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { NoteType } from '../model/note';
+
+export type TabRoutes = {
+  Notes: { categoryId?: string | null } | undefined;
+  Categories: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** With `create`, the note is made under `noteId` once it has content. */
+  Editor: {
+    noteId: string;
+    create?: { type: NoteType; categoryId?: string | null };
+  };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,15 @@
+/** A folder outside the app, open until it is released. */
+export interface ChosenFolder {
+  list(): Promise<string[]>;
+  writeText(name: string, text: string): Promise<void>;
+  /** Copies a private file without passing it through JavaScript memory. */
+  writeCopy(name: string, privatePath: string): Promise<void>;
+  /** Succeeds when the file is already gone. */
+  remove(name: string): Promise<void>;
+  release(): Promise<void>;
+}
+
+export interface Folders {
+  /** Null when the user cancels or the system refuses access. */
+  choose(): Promise<ChosenFolder | null>;
+}
