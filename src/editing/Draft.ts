@@ -1,0 +1,170 @@
+import type { MutexInterface } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Body, Note, NoteType } from '../model/note';
+import type { Clock } from '../ports/clock';
+import { StorageFull } from '../store/errors';
+import type { Notes } from '../store/NoteStore';
+import { History, type Step } from './History';
+import { SaveTimer } from './SaveTimer';
+import { StoredCopy } from './StoredCopy';
+
+export type SaveFailure = 'full' | 'other';
+
+export interface DraftState<B extends Body = Body> {
+  readonly title: string;
+  readonly body: B;
+  readonly categoryId: string | null;
+  /** `empty` is a new note with nothing to store yet. `failed` lasts until a save succeeds. */
+  readonly status: 'empty' | 'pending' | 'saved' | 'failed';
+  readonly failure: SaveFailure | null;
+  readonly canUndo: boolean;
+  readonly canRedo: boolean;
+}
+
+interface Surroundings {
+  readonly notes: Notes;
+  readonly clock: Clock;
+  /** Orders saves against one another and against opening and deleting. */
+  readonly turns: MutexInterface;
+  /** Called once nobody holds the draft and all of it is stored. */
+  readonly onClosed: () => void;
+}
+
+const UNDO: Record<NoteType, { steps: number; title: boolean }> = {
+  text: { steps: 100, title: true },
+  checklist: { steps: 100, title: true },
+  sketch: { steps: 50, title: false },
+  // A replaced clip is deleted, so there is nothing to go back to.
+  audio: { steps: 0, title: false },
+};
+
+/** A note being edited. It outlives its screen until all of it is stored, and a save never changes its content. */
+export class Draft<B extends Body = Body> {
+  readonly id: string;
+  readonly state: StoreApi<DraftState<B>>;
+  private readonly history: History;
+  private readonly timer: SaveTimer;
+  private readonly copy: StoredCopy;
+  private holders = 1;
+  private failures = 0;
+  private closed = false;
+
+  constructor(
+    note: Note,
+    isStored: boolean,
+    private readonly around: Surroundings,
+  ) {
+    this.id = note.id;
+    this.history = new History(UNDO[note.type].steps);
+    this.timer = new SaveTimer(around.clock, () => void this.flush());
+    this.copy = new StoredCopy(
+      note.id,
+      isStored ? note : null,
+      around.notes,
+      around.clock,
+    );
+    this.state = createStore<DraftState<B>>(() => ({
+      title: note.title,
+      body: note.body as B,
+      categoryId: note.categoryId,
+      status: isStored ? 'saved' : 'empty',
+      failure: null,
+      canUndo: false,
+      canRedo: false,
+    }));
+  }
+
+  setTitle(title: string): void {
+    const before = this.state.getState();
+    if (title === before.title) return;
+    if (UNDO[before.body.type].title) {
+      this.history.record(
+        { title: before.title },
+        'title',
+        this.around.clock.now(),
+      );
+    }
+    this.apply({ title });
+  }
+
+  /** One undo step, unless it quickly follows an edit of the same `group`. Returning the same body changes nothing. */
+  edit(change: (body: B) => B, group?: string): void {
+    const before = this.state.getState().body;
+    const body = change(before);
+    if (body === before) return;
+    this.history.record({ body: before }, group, this.around.clock.now());
+    this.apply({ body });
+  }
+
+  setCategory(categoryId: string | null): void {
+    this.apply({ categoryId });
+    void this.flush();
+  }
+
+  undo(): void {
+    const step = this.history.undo(this.state.getState());
+    if (step) this.apply(step);
+  }
+
+  redo(): void {
+    const step = this.history.redo(this.state.getState());
+    if (step) this.apply(step);
+  }
+
+  /** Stores every change made so far. On failure it resolves false, keeps them and retries by itself. */
+  flush(): Promise<boolean> {
+    return this.around.turns.runExclusive(() => this.save());
+  }
+
+  /** Keeps the draft open until a matching `release`. */
+  hold(): void {
+    this.holders += 1;
+  }
+
+  release(): Promise<boolean> {
+    this.holders -= 1;
+    return this.flush();
+  }
+
+  /** Ends the draft without saving. */
+  close(): void {
+    this.closed = true;
+    this.timer.stop();
+    this.around.onClosed();
+  }
+
+  private apply(change: Step | { categoryId: string | null }): void {
+    if (this.closed) return;
+    this.state.setState({
+      ...(change as Partial<DraftState<B>>),
+      status: this.failures > 0 ? 'failed' : 'pending',
+      canUndo: this.history.canUndo,
+      canRedo: this.history.canRedo,
+    });
+    this.timer.changed();
+  }
+
+  private async save(): Promise<boolean> {
+    if (this.closed) return true;
+    this.timer.stop();
+    const leaving = this.holders === 0;
+    try {
+      const wanted = this.state.getState();
+      await (leaving ? this.copy.leave(wanted) : this.copy.update(wanted));
+    } catch (error) {
+      this.failures += 1;
+      this.timer.failed(this.failures);
+      this.state.setState({
+        status: 'failed',
+        failure: error instanceof StorageFull ? 'full' : 'other',
+      });
+      return false;
+    }
+    this.failures = 0;
+    const caughtUp = this.copy.matches(this.state.getState());
+    const rest = this.copy.exists ? 'saved' : 'empty';
+    this.state.setState({ status: caughtUp ? rest : 'pending', failure: null });
+    if (leaving && caughtUp && this.holders === 0) this.close();
+    return true;
+  }
+}

@@ -1,0 +1,87 @@
+import { hasContent, newNote } from '../model/content';
+import type { Note, NoteContent } from '../model/note';
+import type { Clock } from '../ports/clock';
+import type { Notes } from '../store/NoteStore';
+
+export interface Editable extends NoteContent {
+  readonly categoryId: string | null;
+}
+
+/** What the store holds of one note during one visit, and the writes that bring it up to date. */
+export class StoredCopy {
+  private stored: Editable | null;
+  private readonly isNew: boolean;
+  private owesPrevious: boolean;
+
+  constructor(
+    private readonly id: string,
+    existing: Note | null,
+    private readonly notes: Notes,
+    private readonly clock: Clock,
+  ) {
+    this.stored = existing;
+    this.isNew = existing === null;
+    this.owesPrevious = !this.isNew;
+  }
+
+  get exists(): boolean {
+    return this.stored !== null;
+  }
+
+  matches(wanted: Editable): boolean {
+    const { stored } = this;
+    if (!stored) return !hasContent(wanted);
+    return (
+      sameContent(stored, wanted) && stored.categoryId === wanted.categoryId
+    );
+  }
+
+  async update({ title, body, categoryId }: Editable): Promise<void> {
+    const { id, stored } = this;
+    const wanted = { title, body, categoryId };
+    if (!stored) {
+      if (!hasContent(wanted)) return;
+      await this.notes.add([newNote({ id, ...wanted }, this.clock.now())]);
+      this.stored = wanted;
+      return;
+    }
+    if (!sameContent(stored, wanted)) {
+      await this.notes.save({
+        id,
+        before: stored,
+        after: wanted,
+        keepPrevious: this.owesPrevious,
+      });
+      this.owesPrevious = false;
+      this.stored = { ...wanted, categoryId: stored.categoryId };
+    }
+    if (stored.categoryId !== categoryId)
+      await this.notes.file([id], { categoryId });
+    this.stored = wanted;
+  }
+
+  /** A new note that is left empty goes, even if autosave wrote it. An older one stays. */
+  async leave(wanted: Editable): Promise<void> {
+    if (!this.isNew || hasContent(wanted)) return this.update(wanted);
+    if (this.stored) await this.notes.remove([this.id]);
+    this.stored = null;
+  }
+}
+
+function sameContent(a: NoteContent, b: NoteContent): boolean {
+  if (a.title !== b.title) return false;
+  const [x, y] = [a.body, b.body];
+  if (x === y) return true;
+  // Typing a letter and deleting it again must not use up the previous version.
+  if (x.type === 'text' && y.type === 'text') return x.text === y.text;
+  if (x.type !== 'checklist' || y.type !== 'checklist') return false;
+  return (
+    x.items.length === y.items.length &&
+    x.items.every(({ id, text, checked }, index) => {
+      const other = y.items[index];
+      return (
+        id === other?.id && text === other.text && checked === other.checked
+      );
+    })
+  );
+}
