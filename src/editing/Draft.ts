@@ -74,6 +74,11 @@ export class Draft<B extends Body = Body> {
     }));
   }
 
+  /** True once the note is deleted, or released and stored. A closed draft ignores edits. */
+  get isClosed(): boolean {
+    return this.closed;
+  }
+
   setTitle(title: string): void {
     const before = this.state.getState();
     if (title === before.title) return;
