@@ -1,1 +1,24 @@
-export default {};
+export default {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  loading: 'Loading',
+  moreOptions: 'More options',
+  ok: 'OK',
+  openSettings: 'Open settings',
+  retry: 'Retry',
+  save: 'Save',
+  undo: 'Undo',
+  redo: 'Redo',
+  yesterday: 'Yesterday',
+  uncategorised: 'Uncategorised',
+  storageFull: "Couldn't save – storage full",
+  failed: "That didn't work. Please try again.",
+  untitled: {
+    text: 'Untitled text note',
+    checklist: 'Untitled checklist note',
+    audio: 'Untitled audio note',
+    sketch: 'Untitled sketch note',
+  },
+};

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { radii, spacing, themedSheet } from '../theme';
+import { Appear } from './Appear';
+import { AppText } from './AppText';
+import { Overlay, type OverlayProps } from './Overlay';
+
+interface Props extends OverlayProps {
+  title: string;
+  message?: string;
+  /** Buttons, the main one last. */
+  actions?: ReactNode;
+}
+
+export function Dialog({
+  title,
+  message,
+  actions,
+  children,
+  ...overlay
+}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Overlay {...overlay} label={title} style={styles.centre}>
+      <Appear style={styles.card}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <AppText variant="heading" role="heading">
+            {title}
+          </AppText>
+          {message !== undefined && <AppText color="muted">{message}</AppText>}
+          {children}
+          {actions ? <View style={styles.actions}>{actions}</View> : null}
+        </ScrollView>
+      </Appear>
+    </Overlay>
+  );
+}
+
+const useStyles = themedSheet(colors => ({
+  centre: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.md,
+  },
+  card: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '100%',
+    borderRadius: radii.sheet,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.md, padding: spacing.lg },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+}));

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { I18nManager, StyleSheet, View } from 'react-native';
+import { useTheme, type ColorRole } from '../theme';
+import { GLYPHS } from './glyphs';
+
+export type IconName = keyof typeof GLYPHS;
+
+const DIRECTIONAL = new Set<IconName>(['back', 'forward', 'undo', 'redo']);
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: ColorRole;
+}
+
+export function Icon({ name, size = 24, color = 'text' }: Props): ReactElement {
+  const { colors } = useTheme();
+  const Glyph = GLYPHS[name];
+  const mirrored = I18nManager.getConstants().isRTL && DIRECTIONAL.has(name);
+  return (
+    <View aria-hidden style={[styles.icon, mirrored && styles.mirrored]}>
+      <Glyph size={size} color={colors[color]} strokeWidth={1.9} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { pointerEvents: 'none' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -1,0 +1,87 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+import {
+  radii,
+  sizes,
+  spacing,
+  themedSheet,
+  typeScale,
+  useTheme,
+} from '../theme';
+import { AppText } from './AppText';
+import { directionOf } from './direction';
+import { useAnnouncement } from './useAnnouncement';
+
+type Props = ComponentProps<typeof TextInput> & {
+  label: string;
+  error?: string;
+  /** Only the text: no box, and a label that only a screen reader gets. */
+  bare?: boolean;
+  variant?: keyof typeof typeScale;
+};
+
+export function TextField({
+  label,
+  error,
+  bare = false,
+  variant = 'body',
+  style,
+  ...rest
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { colors, dark } = useTheme();
+  useAnnouncement(error);
+  const input = (
+    <TextInput
+      aria-label={label}
+      // What is typed here is not for an autofill service to read.
+      autoComplete="off"
+      importantForAutofill="no"
+      disableFullscreenUI
+      keyboardAppearance={dark ? 'dark' : 'light'}
+      placeholderTextColor={colors.muted}
+      cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
+      {...rest}
+      style={[
+        typeScale[variant],
+        styles.text,
+        bare ? styles.bare : styles.box,
+        error !== undefined && styles.invalid,
+        {
+          writingDirection: directionOf(rest.value ?? rest.defaultValue ?? ''),
+        },
+        style,
+      ]}
+    />
+  );
+  if (bare) return input;
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="label" color="muted">
+        {label}
+      </AppText>
+      {input}
+      {error !== undefined && (
+        <AppText role="alert" variant="detail" color="error">
+          {error}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedSheet(colors => ({
+  field: { gap: spacing.xs },
+  text: { minHeight: sizes.target, minWidth: 0, color: colors.text },
+  bare: { padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  box: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 12,
+    borderWidth: 1,
+    borderRadius: radii.chip,
+    borderColor: colors.outline,
+    outlineColor: colors.primary,
+  },
+  invalid: { borderColor: colors.error, outlineColor: colors.error },
+}));

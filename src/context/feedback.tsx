@@ -1,0 +1,167 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { ConfirmDialog, type Question } from '../components/ConfirmDialog';
+import { AboveOverlayContext } from '../components/Overlay';
+import { Toast } from '../components/Toast';
+import type { Action } from '../components/Touchable';
+import { newId } from '../model/id';
+import { StorageFull } from '../store/errors';
+
+const TOAST_MS = 4000;
+const TOAST_WITH_ACTION_MS = 8000;
+
+export interface Feedback {
+  toast: (message: string, action?: Action) => void;
+  /** Resolves once the dialog has left the screen. */
+  confirm: (question: Question) => Promise<boolean>;
+  /** Never rejects: a failure is shown, and gives false. */
+  attempt: (task: () => Promise<unknown>) => Promise<boolean>;
+}
+
+interface Asked {
+  readonly id: string;
+  readonly question: Question;
+  /** The overlays that were open at the time. */
+  readonly over: readonly string[];
+  readonly resolve: (confirmed: boolean) => void;
+}
+
+interface Board {
+  /** The open overlays, lowest first. */
+  readonly overlays: readonly string[];
+  readonly notice: { message: string; action?: Action } | null;
+  readonly questions: readonly Asked[];
+}
+
+const BoardContext = createContext<StoreApi<Board> | null>(null);
+
+function useBoard(): StoreApi<Board> {
+  const board = use(BoardContext);
+  if (!board) throw new Error('FeedbackProvider is missing');
+  return board;
+}
+
+export function useFeedback(): Feedback {
+  const { t } = useTranslation();
+  const board = useBoard();
+  const toast: Feedback['toast'] = (message, action) =>
+    board.setState({ notice: { message, action } });
+  return {
+    toast,
+    confirm: question =>
+      new Promise(resolve =>
+        board.setState(({ questions, overlays }) => ({
+          questions: [
+            ...questions,
+            { id: newId(), question, over: overlays, resolve },
+          ],
+        })),
+      ),
+    attempt: async task => {
+      try {
+        await task();
+        return true;
+      } catch (error) {
+        toast(t(failureKey(error)));
+        return false;
+      }
+    },
+  };
+}
+
+function failureKey(error: unknown) {
+  return error instanceof StorageFull ? 'common.storageFull' : 'common.failed';
+}
+
+export function FeedbackProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const [board] = useState(() =>
+    createStore<Board>(() => ({ overlays: [], notice: null, questions: [] })),
+  );
+  const notice = useStore(board, state => state.notice);
+
+  useEffect(() => {
+    if (!notice) return;
+    AccessibilityInfo.announceForAccessibility(notice.message);
+    const timer = setTimeout(
+      () => board.setState({ notice: null }),
+      notice.action ? TOAST_WITH_ACTION_MS : TOAST_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [board, notice]);
+
+  return (
+    <BoardContext value={board}>
+      <AboveOverlayContext value={<OverlayOutlet />}>
+        {children}
+        <Outlet />
+      </AboveOverlayContext>
+    </BoardContext>
+  );
+}
+
+function OverlayOutlet(): ReactElement {
+  const board = useBoard();
+  const id = useId();
+  useEffect(() => {
+    board.setState(({ overlays }) => ({ overlays: [...overlays, id] }));
+    return () =>
+      board.setState(({ overlays }) => ({
+        overlays: overlays.filter(other => other !== id),
+      }));
+  }, [board, id]);
+  return <Outlet overlay={id} />;
+}
+
+/** Draws the toast and the question if this overlay, or the app beneath them all, is topmost. */
+function Outlet({ overlay }: { overlay?: string }): ReactElement {
+  const board = useBoard();
+  const { overlays, notice, questions } = useStore(board);
+  const [asked] = questions;
+  const action = notice?.action;
+  return (
+    <>
+      {notice && overlays.at(-1) === overlay && (
+        <Toast
+          message={notice.message}
+          edge={overlay ? 'top' : 'bottom'}
+          action={
+            action && {
+              label: action.label,
+              onPress: () => {
+                board.setState({ notice: null });
+                action.onPress();
+              },
+            }
+          }
+        />
+      )}
+      {asked &&
+        asked.over.filter(id => overlays.includes(id)).at(-1) === overlay && (
+          <ConfirmDialog
+            key={asked.id}
+            question={asked.question}
+            onAnswer={confirmed => {
+              board.setState(state => ({
+                questions: state.questions.slice(1),
+              }));
+              asked.resolve(confirmed);
+            }}
+          />
+        )}
+    </>
+  );
+}
