@@ -32,11 +32,21 @@ export function Dialog({
           </AppText>
           {message !== undefined && <AppText color="muted">{message}</AppText>}
           {children}
-          {actions ? <View style={styles.actions}>{actions}</View> : null}
+          {actions ? <DialogActions>{actions}</DialogActions> : null}
         </ScrollView>
       </Appear>
     </Overlay>
   );
+}
+
+/** The row of buttons, for a form that draws its own. */
+export function DialogActions({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.actions}>{children}</View>;
 }
 
 const useStyles = themedSheet(colors => ({

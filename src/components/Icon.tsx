@@ -11,14 +11,26 @@ interface Props {
   name: IconName;
   size?: number;
   color?: ColorRole;
+  /** For an icon that says what no words beside it do. */
+  label?: string;
 }
 
-export function Icon({ name, size = 24, color = 'text' }: Props): ReactElement {
+export function Icon({
+  name,
+  size = 24,
+  color = 'text',
+  label,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const Glyph = GLYPHS[name];
   const mirrored = I18nManager.getConstants().isRTL && DIRECTIONAL.has(name);
   return (
-    <View aria-hidden style={[styles.icon, mirrored && styles.mirrored]}>
+    <View
+      {...(label
+        ? { role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
+      style={[styles.icon, mirrored && styles.mirrored]}
+    >
       <Glyph size={size} color={colors[color]} strokeWidth={1.9} />
     </View>
   );

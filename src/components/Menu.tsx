@@ -1,17 +1,11 @@
-import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import {
-  I18nManager,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { radii, shadow, spacing, themedSheet } from '../theme';
 import { Appear } from './Appear';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
-import { Overlay } from './Overlay';
+import { Popover, type Anchor } from './Popover';
 import { Touchable } from './Touchable';
 import { useOverlay } from './useOverlay';
 
@@ -32,25 +26,8 @@ interface Props {
 
 export function Menu({ label, items }: Props): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
   const overlay = useOverlay();
-  const buttonRef = useRef<ComponentRef<typeof View>>(null);
-  const [corner, setCorner] = useState({ top: 0, end: 0 });
-
-  const open = () => {
-    buttonRef.current?.measure((_x, _y, width, height, left, top) => {
-      const end = I18nManager.getConstants().isRTL
-        ? left
-        : window.width - left - width;
-      setCorner({
-        top: top + height - insets.top,
-        end: end - Math.max(insets.left, insets.right),
-      });
-    });
-    overlay.open();
-  };
-
+  const buttonRef = useRef<Anchor>(null);
   return (
     <>
       <IconButton
@@ -58,22 +35,14 @@ export function Menu({ label, items }: Props): ReactElement {
         icon="more"
         label={label}
         aria-expanded={overlay.props.visible}
-        onPress={open}
+        onPress={overlay.open}
       />
-      <Overlay
+      <Popover
         {...overlay.props}
         label={label}
-        dimmed={false}
-        style={[
-          styles.room,
-          {
-            paddingEnd: Math.max(corner.end, spacing.sm),
-            paddingBottom: insets.bottom + spacing.sm,
-          },
-        ]}
+        anchorRef={buttonRef}
+        placement="below"
       >
-        {/* This gap gives way, which lifts a menu that would pass the foot of the screen. */}
-        <View style={[styles.gap, { height: corner.top }]} />
         <Appear motion="drop" style={styles.card}>
           <ScrollView
             role="menu"
@@ -103,14 +72,12 @@ export function Menu({ label, items }: Props): ReactElement {
             ))}
           </ScrollView>
         </Appear>
-      </Overlay>
+      </Popover>
     </>
   );
 }
 
 const useStyles = themedSheet(colors => ({
-  room: { alignItems: 'flex-end', paddingStart: spacing.sm },
-  gap: { flexShrink: 1 },
   card: {
     ...shadow,
     minWidth: 208,

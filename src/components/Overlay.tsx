@@ -9,6 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import {
+  Keyboard,
   Modal,
   Pressable,
   StyleSheet,
@@ -32,6 +33,8 @@ export interface OverlayProps {
   onClose: () => void;
   /** It has left the screen. Until then iOS cannot present a picker or another modal. */
   onClosed?: () => void;
+  /** Ignores a tap outside, which is too easy a way to lose what was typed. */
+  holdsInput?: boolean;
   children?: ReactNode;
 }
 
@@ -47,6 +50,7 @@ export function Overlay({
   onClose,
   onClosed,
   label,
+  holdsInput = false,
   dimmed = true,
   style,
   children,
@@ -76,7 +80,7 @@ export function Overlay({
           accessible={false}
           importantForAccessibility="no"
           tabIndex={-1}
-          onPress={onClose}
+          onPress={holdsInput ? () => Keyboard.dismiss() : onClose}
           style={StyleSheet.absoluteFill}
         />
         <KeyboardAvoidingView behavior="padding" style={styles.passive}>

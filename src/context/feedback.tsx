@@ -79,7 +79,10 @@ export function useFeedback(): Feedback {
   };
 }
 
-function failureKey(error: unknown) {
+/** The wording for a write that failed. */
+export function failureKey(
+  error: unknown,
+): 'common.storageFull' | 'common.failed' {
   return error instanceof StorageFull ? 'common.storageFull' : 'common.failed';
 }
 

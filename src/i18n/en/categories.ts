@@ -1,1 +1,30 @@
-export default {};
+export default {
+  title: 'Categories',
+  empty: 'Create categories to group your notes.',
+  unreadable: "Couldn't read your categories.",
+  new: 'New category',
+  edit: 'Edit category',
+  choose: 'Move to category',
+  options: 'Options for {{name}}',
+  count_one: '{{count, number}} note',
+  count_other: '{{count, number}} notes',
+  name: 'Name',
+  colour: 'Colour',
+  colours: {
+    red: 'Red',
+    orange: 'Orange',
+    gold: 'Gold',
+    green: 'Green',
+    teal: 'Teal',
+    blue: 'Blue',
+    purple: 'Purple',
+    grey: 'Grey',
+  },
+  fault: {
+    empty: 'Enter a name.',
+    tooLong: 'Use at most {{limit, number}} characters.',
+    taken: 'That name is already in use.',
+  },
+  deleteTitle: 'Delete "{{name}}"?',
+  deleteMessage: 'Its notes are kept, and move to Uncategorised.',
+};

@@ -1,1 +1,62 @@
-export default {};
+export default {
+  title: 'Notes',
+  archive: 'Archive',
+  trash: 'Trash',
+  search: 'Search notes',
+  clearSearch: 'Clear search',
+  filter: 'Filter by category',
+  all: 'All',
+  select: 'Select notes',
+  selectOne: 'Select',
+  selectAll: 'Select all',
+  endSelection: 'Cancel selection',
+  selected_one: '{{count, number}} selected',
+  selected_other: '{{count, number}} selected',
+  newNote: 'New note',
+  type: {
+    text: 'Text',
+    checklist: 'Checklist',
+    audio: 'Audio',
+    sketch: 'Sketch',
+  },
+  new: {
+    text: 'New text note',
+    checklist: 'New checklist note',
+    audio: 'New audio note',
+    sketch: 'New sketch note',
+  },
+  pinned: 'Pinned',
+  reminder: 'Reminder set',
+  preview: {
+    locked: 'Locked',
+    noText: 'No text',
+    noItems: 'No items',
+    noRecording: 'No recording',
+    progress: '{{done, number}}/{{total, number}} done',
+    progressAndOpen: '{{done, number}}/{{total, number}} done · {{open}}',
+    strokes_one: '{{count, number}} stroke',
+    strokes_other: '{{count, number}} strokes',
+  },
+  empty: {
+    notes: {
+      title: 'No notes yet. Tap + to create one.',
+      message: 'Everything you write stays on this phone.',
+    },
+    archive: {
+      title: 'The archive is empty.',
+      message:
+        'Archive a note to keep it out of your list. Its reminder still rings.',
+    },
+    trash: {
+      title: 'The trash is empty.',
+      message: 'Notes that you delete stay here for 30 days.',
+    },
+  },
+  emptyCategory: 'No notes in this category.',
+  noMatch: 'No notes match "{{search}}".',
+  searchAll: 'Search all notes',
+  archiveHits: 'Show matches in the archive',
+  trashHint:
+    'Notes are deleted forever after 30 days here. Restore a note to open it.',
+  unreadable: "Couldn't read your notes.",
+};

@@ -1,0 +1,68 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { isBlank } from '../model/content';
+import type { NoteQuery, Thumbnail } from '../model/listing';
+import type { NoteHead } from '../model/note';
+import { useNotebook } from './notebook';
+
+/** A covered screen reads nothing, however often an editor saves, and what leaves the screen leaves memory. */
+export function useWhileShown(wanted = true): {
+  enabled: boolean;
+  gcTime: number;
+} {
+  return { enabled: useIsFocused() && wanted, gcTime: 0 };
+}
+
+export function useNoteHeads(ids: readonly string[]): readonly NoteHead[] {
+  const { store } = useNotebook();
+  const { data } = useQuery({
+    queryKey: ['notes', 'heads', ids],
+    queryFn: () => store.notes.heads(ids),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  return data ?? [];
+}
+
+export function useExcerpt(id: string, search: string): string | null {
+  const { store } = useNotebook();
+  const { data } = useQuery({
+    queryKey: ['notes', 'excerpt', id, search],
+    queryFn: () => store.listing.excerpt(id, search),
+    placeholderData: keepPreviousData,
+    ...useWhileShown(),
+  });
+  return data ?? null;
+}
+
+export function useThumbnail(id: string): Thumbnail | null {
+  const { store } = useNotebook();
+  const { data } = useQuery({
+    queryKey: ['notes', 'thumbnail', id],
+    queryFn: () => store.listing.thumbnail(id),
+    ...useWhileShown(),
+  });
+  return data ?? null;
+}
+
+export function useArchiveHasHits({
+  search = '',
+  categoryId,
+}: Pick<NoteQuery, 'search' | 'categoryId'>): boolean {
+  const { store } = useNotebook();
+  const query: NoteQuery = {
+    shelf: 'archive',
+    sort: 'modified',
+    search,
+    categoryId,
+  };
+  const searching = !isBlank(search);
+  const { data } = useQuery({
+    queryKey: ['notes', 'any', query],
+    queryFn: async ({ signal }) =>
+      (await store.listing.page(query, null, signal)).notes.length > 0,
+    placeholderData: keepPreviousData,
+    ...useWhileShown(searching),
+  });
+  return searching && data === true;
+}
