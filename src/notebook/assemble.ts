@@ -1,0 +1,23 @@
+import type { i18n } from 'i18next';
+import { createDrafts, type Drafts } from '../editing/drafts';
+import type { Services } from '../ports/services';
+import type { NoteStore } from '../store/NoteStore';
+import { openStore } from '../store/open';
+import { wordingFor } from './wording';
+
+/** The open store and every capability built on it. */
+export interface Notebook {
+  readonly services: Services;
+  readonly i18n: i18n;
+  readonly store: NoteStore;
+  readonly drafts: Drafts;
+}
+
+/** Starts no work of its own, because Android also runs it without a screen. */
+export async function assembleNotebook(services: Services): Promise<Notebook> {
+  const { clock, sql } = services;
+  const i18n = wordingFor(services);
+  const store = await openStore({ sql, clock });
+  const drafts = createDrafts(store.notes, clock);
+  return { services, i18n, store, drafts };
+}

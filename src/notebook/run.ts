@@ -1,0 +1,17 @@
+import { TEMP_FOLDER } from '../model/paths';
+import type { PrivateFiles } from '../ports/files';
+import type { Notebook } from './assemble';
+
+/** Starts the work that goes on while the app has a screen, and returns the function that stops it. */
+export function runNotebook({ services, drafts }: Notebook): () => void {
+  const { files, lifecycle } = services;
+  // What cannot be removed now is tried again at the next launch.
+  emptyTempFolder(files).catch(() => undefined);
+  const stops = [lifecycle.subscribe(() => void drafts.flushAll())];
+  return () => stops.forEach(stop => stop());
+}
+
+async function emptyTempFolder(files: PrivateFiles): Promise<void> {
+  const names = await files.list(TEMP_FOLDER);
+  await Promise.all(names.map(name => files.remove(`${TEMP_FOLDER}/${name}`)));
+}
