@@ -1,0 +1,24 @@
+import { createRoot } from 'react-dom/client';
+import { waitForOtherTabs } from './onlyTab';
+import { OtherTabNotice } from './workbench/OtherTabNotice';
+import { Workbench } from './workbench/Workbench';
+
+const root = createRoot(document.getElementById('root')!);
+
+async function launchApp(): Promise<void> {
+  await waitForOtherTabs(() => root.render(<OtherTabNotice />));
+  // Loaded late, so that the page around the phone starts no stand-in of its own.
+  const [{ App }, { services }, { connectPanel }] = await Promise.all([
+    import('../App'),
+    import('./services'),
+    import('./panel/connect'),
+  ]);
+  connectPanel(services);
+  root.render(<App services={services} />);
+}
+
+const bare = new URLSearchParams(location.search).has('bare');
+const wide = matchMedia('(width >= 760px) and (height >= 500px)').matches;
+
+if (wide && !bare) root.render(<Workbench />);
+else void launchApp();

@@ -1,0 +1,43 @@
+import type { Services } from '../../src/ports/services';
+import { moveClockForward } from '../standins/clock';
+import { sections } from './sections';
+import type { PanelSection, SectionView } from './types';
+
+function viewOf({ title, status, controls }: PanelSection): SectionView {
+  return {
+    title,
+    status: status?.(),
+    buttons: controls
+      .filter(control => !('state' in control))
+      .map(({ label }) => label),
+    switches: controls
+      .filter(control => 'state' in control)
+      .map(({ label, state }) => ({ label, on: state.getState().on })),
+  };
+}
+
+export function connectPanel(services: Services): void {
+  const named = (label: string) =>
+    sections
+      .flatMap(section => section.controls)
+      .find(control => control.label === label);
+
+  window.phone = {
+    view: () => sections.map(viewOf),
+    async press(label) {
+      const control = named(label);
+      if (!control || 'state' in control)
+        throw new Error(`The panel has no button "${label}"`);
+      await control.run?.(services);
+      return { restarts: control.restarts ?? false };
+    },
+    turn(label, on) {
+      const control = named(label);
+      if (!control || !('state' in control))
+        throw new Error(`The panel has no switch "${label}"`);
+      control.state.setState({ on });
+    },
+    now: () => services.clock.now(),
+    moveClockForward,
+  };
+}
