@@ -9,10 +9,18 @@ export const clearOfFloatingButton = {
   paddingBottom: sizes.floatingButton + spacing.xl,
 };
 
-export function FloatingButton(
-  props: TouchableProps & { label: string },
-): ReactElement {
-  return <Button {...props} variant="tonal" icon="add" style={styles.button} />;
+export function FloatingButton({
+  style,
+  ...rest
+}: TouchableProps & { label: string }): ReactElement {
+  return (
+    <Button
+      {...rest}
+      variant="tonal"
+      icon="add"
+      style={[styles.button, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import {
-  useEffect,
+  useLayoutEffect,
   useState,
   type ComponentRef,
   type ReactElement,
@@ -35,7 +35,7 @@ export function Popover({
   const { width: screenWidth } = useWindowDimensions();
   const [corner, setCorner] = useState<{ top: number; end: number }>();
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!overlay.visible) return;
     anchorRef.current?.measure((_x, _y, width, height, left, top) =>
       setCorner({

@@ -3,7 +3,7 @@ import type { OverlayProps } from './Overlay';
 
 interface OverlayControl {
   /** To spread on a Dialog, a Sheet or an Overlay. */
-  props: Required<Omit<OverlayProps, 'children'>>;
+  props: Pick<OverlayProps, 'visible' | 'onClose' | 'onClosed'>;
   open: () => void;
   /** Closes the overlay, and runs `action` once it has left the screen. */
   closeThen: (action: () => void) => void;

@@ -45,16 +45,12 @@ export function useThumbnail(id: string): Thumbnail | null {
   return data ?? null;
 }
 
-export function useArchiveHasHits({
-  search = '',
-  categoryId,
-}: Pick<NoteQuery, 'search' | 'categoryId'>): boolean {
+export function useArchiveHasHits(search: string): boolean {
   const { store } = useNotebook();
   const query: NoteQuery = {
     shelf: 'archive',
     sort: 'modified',
     search,
-    categoryId,
   };
   const searching = !isBlank(search);
   const { data } = useQuery({

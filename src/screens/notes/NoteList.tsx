@@ -1,0 +1,70 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { hashKey } from '@tanstack/react-query';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { FlatList, Keyboard } from 'react-native';
+import { clearOfFloatingButton } from '../../components/FloatingButton';
+import { useCategories } from '../../context/categories';
+import type { NoteWindow, Slot } from '../../context/noteWindow';
+import type { NoteQuery } from '../../model/listing';
+import { BlankRow, NoteRow } from './NoteRow';
+import { useNow } from './useNow';
+import type { Selection } from './useSelection';
+
+interface Props {
+  notes: NoteWindow;
+  query: NoteQuery;
+  selection: Selection;
+  header: ReactElement | undefined;
+  onOpen: (id: string) => void;
+}
+
+export function NoteList({
+  notes,
+  query,
+  selection,
+  header,
+  onOpen,
+}: Props): ReactElement {
+  const categories = useCategories();
+  const now = useNow(notes.slots);
+  const listRef = useRef<FlatList<Slot>>(null);
+  useScrollToTop(listRef);
+
+  const shown = hashKey([query]);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [shown]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      testID="note-list"
+      data={notes.slots}
+      renderItem={({ item: { note } }) =>
+        note ? (
+          <NoteRow
+            note={note}
+            category={categories.find(({ id }) => id === note.categoryId)}
+            search={query.search ?? ''}
+            sort={query.sort}
+            now={now}
+            selected={selection.ids?.has(note.id)}
+            onOpen={onOpen}
+            onToggle={selection.toggle}
+          />
+        ) : (
+          <BlankRow />
+        )
+      }
+      ListHeaderComponent={header}
+      windowSize={5}
+      onEndReached={notes.reachEnd}
+      onViewableItemsChanged={({ viewableItems: [top] }) =>
+        top && notes.reach(top.item as Slot)
+      }
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={clearOfFloatingButton}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Menu, type MenuItem } from '../../components/Menu';
+import { useSettings } from '../../context/settings';
+
+export function NotesMenu({ select }: { select: MenuItem }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { keepDeleted } = useSettings();
+  const items: (MenuItem | false)[] = [
+    select,
+    {
+      icon: 'archive',
+      label: t('notes.archive'),
+      onPress: () => navigation.navigate('Archive'),
+    },
+    keepDeleted && {
+      icon: 'delete',
+      label: t('notes.trash'),
+      onPress: () => navigation.navigate('Trash'),
+    },
+  ];
+  return (
+    <Menu
+      label={t('common.moreOptions')}
+      items={items.filter(item => item !== false)}
+    />
+  );
+}

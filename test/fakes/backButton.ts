@@ -1,0 +1,16 @@
+import { createBackButton } from '../../src/phone/backButton';
+
+/** The phone's adapter on a BackHandler that a test can press. */
+export function createFakeBackButton() {
+  const listeners = new Set();
+  return {
+    ...createBackButton({
+      addEventListener(_event, listener) {
+        listeners.add(listener);
+        return { remove: () => listeners.delete(listener) };
+      },
+    }),
+    /** True if the app took the press. */
+    press: () => [...listeners].reverse().some(listener => listener()),
+  };
+}
