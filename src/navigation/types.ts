@@ -15,6 +15,9 @@ export type StackRoutes = {
     noteId: string;
     create?: { type: NoteType; categoryId?: string | null };
   };
+  Archive: { search?: string } | undefined;
+  Trash: undefined;
+  Permissions: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =
