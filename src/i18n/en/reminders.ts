@@ -1,1 +1,45 @@
-export default {};
+export default {
+  title: 'Reminder',
+  needsContent: 'Add a title or some content first.',
+  needsSaving: 'A reminder can be set once this note is saved.',
+  date: 'Date',
+  time: 'Time',
+  repeat: 'Repeat',
+  frequency: {
+    never: 'Never',
+    daily: 'Daily',
+    weekly: 'Weekly',
+    monthly: 'Monthly',
+    yearly: 'Yearly',
+  },
+  quick: {
+    inAnHour: 'In 1 hour',
+    thisEvening: 'This evening',
+    tomorrow: 'Tomorrow',
+  },
+  remove: 'Remove reminder',
+  removed: 'Reminder removed',
+  set: 'Reminder set for {{when}}',
+  snoozed: 'Snoozed until {{when}}',
+  tooSoon: 'Choose a time at least 1 minute ahead. The earliest is {{when}}.',
+  denied: "Notifications are off. Reminders can't ring.",
+  inexact:
+    'Reminders may ring up to an hour late. Turn on “Alarms & reminders” to make them punctual.',
+  makePunctual: 'Ring on time',
+  noteGone: 'Note no longer exists',
+  notification: {
+    hidden: 'You have a reminder',
+    snooze: 'Snooze {{minutes, number}} min',
+  },
+  list: {
+    title: 'Reminders',
+    upcoming: 'Upcoming',
+    passed: 'Recently passed',
+    repeating: '{{when}} · {{frequency}}',
+    change: 'Change the reminder of {{title}}',
+    turnOn: 'Turn on',
+    empty: 'No reminders yet.',
+    emptyHint: 'Open a note and tap the bell to set one.',
+    unreadable: "Couldn't read your reminders.",
+  },
+};

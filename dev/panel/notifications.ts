@@ -1,0 +1,25 @@
+import {
+  alarms,
+  exactAlarmsDenied,
+  notificationsDenied,
+} from '../standins/alarms';
+import type { PanelSection } from './types';
+
+export const notificationsSection: PanelSection = {
+  title: 'Notifications',
+  status: () => `${alarms.state.getState().pending.length} pending`,
+  controls: [
+    { label: 'Deny notifications', state: notificationsDenied },
+    { label: 'Deny exact alarms', state: exactAlarmsDenied },
+    { label: 'Force-stop', restarts: true, run: alarms.forceStop },
+    {
+      label: 'Launch from a notification',
+      restarts: true,
+      run: () =>
+        alarms.state.setState(({ shown: [launch = null, ...shown] }) => ({
+          launch,
+          shown,
+        })),
+    },
+  ],
+};
