@@ -1,0 +1,59 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { Reminder } from '../model/reminder';
+import type { AlarmAccess } from '../ports/alarms';
+import type { SettingsPage } from '../ports/systemSettings';
+import { agendaOf, type Agenda } from '../reminders/agenda';
+import { useFeedback } from './feedback';
+import { useNotebook } from './notebook';
+
+export function useReminder(noteId: string): UseQueryResult<Reminder | null> {
+  const { store } = useNotebook();
+  return useQuery({
+    queryKey: ['reminders', 'note', noteId],
+    queryFn: async () =>
+      (await store.notes.heads([noteId]))[0]?.reminder ?? null,
+    gcTime: 0,
+  });
+}
+
+export function useAgenda(): UseQueryResult<Agenda> {
+  const { store, services } = useNotebook();
+  return useQuery({
+    queryKey: ['reminders', 'agenda'],
+    queryFn: async () =>
+      agendaOf(await store.reminders.all(), services.clock.now()),
+    gcTime: 0,
+  });
+}
+
+/** Read again on each return to the app, which may be from the phone's settings. */
+export function useAlarmAccess(): {
+  access: AlarmAccess | undefined;
+  recheck: () => Promise<unknown>;
+} {
+  const { alarms, lifecycle } = useNotebook().services;
+  const { data, refetch } = useQuery({
+    queryKey: ['alarmAccess'],
+    queryFn: () => alarms.access(),
+    gcTime: 0,
+  });
+  useEffect(
+    () =>
+      lifecycle.subscribe(presence => {
+        if (presence === 'foreground') void refetch();
+      }),
+    [lifecycle, refetch],
+  );
+  return { access: data, recheck: refetch };
+}
+
+export function useOpenAlarmSettings(): (page: SettingsPage) => void {
+  const { drafts, services } = useNotebook();
+  const { attempt } = useFeedback();
+  return page =>
+    void attempt(async () => {
+      await drafts.flushAll();
+      await services.systemSettings.open(page);
+    });
+}

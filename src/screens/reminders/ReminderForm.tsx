@@ -1,0 +1,157 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { Row } from '../../components/Row';
+import { useFeedback } from '../../context/feedback';
+import { useNotebook } from '../../context/notebook';
+import { useAlarmAccess, useOpenAlarmSettings } from '../../context/reminders';
+import { useFormat } from '../../i18n/format';
+import type { Reminder } from '../../model/reminder';
+import type { SetOutcome } from '../../reminders/reminders';
+import { earliestTime, firstChoice, quickChoices } from '../../reminders/times';
+import { spacing } from '../../theme';
+import { ChipRow } from './ChipRow';
+import { MomentRow } from './MomentRow';
+import { RepeatRow } from './RepeatRow';
+import { useNow } from './useNow';
+
+interface Props {
+  noteId: string;
+  current: Reminder | null;
+  onDone: () => void;
+}
+
+export function ReminderForm({ noteId, current, onDone }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { reminders, services } = useNotebook();
+  const { attempt, toast } = useFeedback();
+  const { access, recheck } = useAlarmAccess();
+  const openSettings = useOpenAlarmSettings();
+  const now = useNow();
+  const [choice, setChoice] = useState(() => firstChoice(current, now));
+  const [last, setLast] = useState<{ outcome: SetOutcome; at: number }>();
+  const [busy, setBusy] = useState(false);
+
+  const when = (at: number) => ({ when: format.dateTime(at, now) });
+  const snoozedUntil = Date.parse(current?.snoozedUntil ?? '');
+
+  function pick(at: number): void {
+    setChoice({ ...choice, at });
+    if (last?.outcome === 'tooSoon') setLast(undefined);
+  }
+
+  function run(task: () => Promise<void>): void {
+    setBusy(true);
+    void attempt(task).then(() => setBusy(false));
+  }
+
+  async function save(): Promise<void> {
+    const outcome = await reminders.set(noteId, choice);
+    if (outcome === 'tooSoon' || outcome === 'denied') {
+      await recheck();
+      setLast({ outcome, at: services.clock.now() });
+      return;
+    }
+    toast(
+      outcome === 'set'
+        ? t('reminders.set', when(choice.at))
+        : t('reminders.noteGone'),
+    );
+    onDone();
+  }
+
+  async function remove(): Promise<void> {
+    await reminders.remove(noteId);
+    toast(t('reminders.removed'));
+    onDone();
+  }
+
+  return (
+    <>
+      <ChipRow>
+        {quickChoices(now).map(({ name, at }) => (
+          <Chip
+            key={name}
+            label={t(`reminders.quick.${name}`)}
+            onPress={() => pick(at)}
+          />
+        ))}
+      </ChipRow>
+      <MomentRow mode="date" at={choice.at} now={now} onChange={pick} />
+      <MomentRow mode="time" at={choice.at} now={now} onChange={pick} />
+      {last?.outcome === 'tooSoon' && (
+        <Banner
+          message={t('reminders.tooSoon', when(earliestTime(last.at)))}
+          style={styles.notice}
+        />
+      )}
+      <RepeatRow
+        frequency={choice.frequency}
+        onChange={frequency => setChoice({ ...choice, frequency })}
+      />
+      {snoozedUntil > now && (
+        <Row
+          icon="alarm"
+          label={t('reminders.snoozed', { when: format.time(snoozedUntil) })}
+        />
+      )}
+      {access?.allowed === false && (last?.outcome === 'denied' || current) && (
+        <Banner
+          icon="bellOff"
+          message={t('reminders.denied')}
+          action={{
+            label: t('common.openSettings'),
+            onPress: () => openSettings('notifications'),
+          }}
+          style={styles.notice}
+        />
+      )}
+      {access?.exact === false && (
+        <Banner
+          tone="info"
+          icon="alarm"
+          message={t('reminders.inexact')}
+          action={{
+            label: t('reminders.makePunctual'),
+            onPress: () => openSettings('alarms'),
+          }}
+          style={styles.notice}
+        />
+      )}
+      <View style={styles.buttons}>
+        {current && (
+          <Button
+            variant="text"
+            color="error"
+            label={t('reminders.remove')}
+            disabled={busy}
+            onPress={() => run(remove)}
+          />
+        )}
+        <Button
+          label={t('common.save')}
+          disabled={busy}
+          onPress={() => run(save)}
+          style={styles.save}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.md, marginVertical: spacing.xs },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingStart: spacing.xs,
+    paddingEnd: spacing.md,
+    paddingTop: spacing.md,
+  },
+  save: { marginStart: 'auto' },
+});
