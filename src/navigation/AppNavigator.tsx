@@ -1,8 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ArchiveScreen } from '../screens/notes/ArchiveScreen';
 import { TrashScreen } from '../screens/notes/TrashScreen';
+import { ReminderSheet } from '../screens/reminders/ReminderSheet';
+import { RemindersScreen } from '../screens/reminders/RemindersScreen';
+import { ReminderTapListener } from '../screens/reminders/ReminderTapListener';
 import { PermissionsScreen } from '../screens/settings/PermissionsScreen';
 import { useTheme } from '../theme';
 import { Tabs } from './Tabs';
@@ -10,16 +13,39 @@ import type { StackRoutes } from './types';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** The sheet draws its own scrim and motion. */
+const SHEET = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
 export function AppNavigator(): ReactElement {
   const theme = useTheme().navigation;
+  const [ready, setReady] = useState(false);
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Archive" component={ArchiveScreen} />
         <Stack.Screen name="Trash" component={TrashScreen} />
         <Stack.Screen name="Permissions" component={PermissionsScreen} />
+        <Stack.Screen name="Reminders" component={RemindersScreen} />
+        <Stack.Screen
+          name="Reminder"
+          component={ReminderSheet}
+          options={SHEET}
+        />
       </Stack.Navigator>
+      {ready && (
+        <>
+          <ReminderTapListener />
+        </>
+      )}
     </NavigationContainer>
   );
 }

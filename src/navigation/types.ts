@@ -17,6 +17,8 @@ export type StackRoutes = {
   };
   Archive: { search?: string } | undefined;
   Trash: undefined;
+  Reminder: { noteId: string };
+  Reminders: undefined;
   Permissions: undefined;
 };
 

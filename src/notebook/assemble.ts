@@ -1,6 +1,7 @@
 import type { i18n } from 'i18next';
 import { createDrafts, type Drafts } from '../editing/drafts';
 import type { Services } from '../ports/services';
+import { createReminders, type ReminderService } from '../reminders/reminders';
 import type { NoteStore } from '../store/NoteStore';
 import { openStore } from '../store/open';
 import { wordingFor } from './wording';
@@ -11,13 +12,21 @@ export interface Notebook {
   readonly i18n: i18n;
   readonly store: NoteStore;
   readonly drafts: Drafts;
+  readonly reminders: ReminderService;
 }
 
 /** Starts no work of its own, because Android also runs it without a screen. */
 export async function assembleNotebook(services: Services): Promise<Notebook> {
-  const { clock, sql } = services;
+  const { alarms, clock, sql } = services;
   const i18n = wordingFor(services);
   const store = await openStore({ sql, clock });
   const drafts = createDrafts(store.notes, clock);
-  return { services, i18n, store, drafts };
+  const reminders = createReminders({
+    store,
+    alarms,
+    clock,
+    i18n,
+    hideTitles: () => Promise.resolve(false),
+  });
+  return { services, i18n, store, drafts, reminders };
 }

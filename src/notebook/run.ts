@@ -3,11 +3,18 @@ import type { PrivateFiles } from '../ports/files';
 import type { Notebook } from './assemble';
 
 /** Starts the work that goes on while the app has a screen, and returns the function that stops it. */
-export function runNotebook({ services, drafts }: Notebook): () => void {
+export function runNotebook({
+  services,
+  drafts,
+  reminders,
+}: Notebook): () => void {
   const { files, lifecycle } = services;
   // What cannot be removed now is tried again at the next launch.
   emptyTempFolder(files).catch(() => undefined);
-  const stops = [lifecycle.subscribe(() => void drafts.flushAll())];
+  const stops = [
+    lifecycle.subscribe(() => void drafts.flushAll()),
+    reminders.start(lifecycle),
+  ];
   return () => stops.forEach(stop => stop());
 }
 

@@ -1,18 +1,22 @@
+import type { Alarms } from './alarms';
 import type { BackButton } from './backButton';
 import type { Clock } from './clock';
 import type { PrivateFiles } from './files';
 import type { Folders } from './folders';
 import type { Lifecycle } from './lifecycle';
+import type { MomentPicker } from './momentPicker';
 import type { Sql } from './sql';
 import type { SystemSettings } from './systemSettings';
 
 /** Everything that the phone provides. Each entry point builds one and hands it to the app. */
 export interface Services {
+  readonly alarms: Alarms;
   readonly backButton: BackButton;
   readonly clock: Clock;
   readonly files: PrivateFiles;
   readonly folders: Folders;
   readonly lifecycle: Lifecycle;
+  readonly MomentPicker: MomentPicker;
   readonly sql: Sql;
   readonly systemSettings: SystemSettings;
 }
