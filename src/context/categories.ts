@@ -53,8 +53,6 @@ export function useSaveCategory(
       await store.categories.update(id, fields);
       return id;
     },
-    networkMode: 'always',
-    gcTime: 0,
   });
 }
 

@@ -1,10 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { hashKey, keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { NoteQuery, NoteSummary } from '../model/listing';
 import { DEFAULT_SETTINGS } from '../model/settings';
 import type { Cursor, Listing } from '../store/NoteStore';
 import { useNotebook } from './notebook';
-import { useWhileShown } from './notes';
 import { useStoredSettings } from './settings';
 
 const PAGES_HELD = 3;
@@ -65,7 +65,7 @@ export function useNoteWindow(filter: NoteFilter): NoteWindow {
       pages: await readPages(store.listing, query, range, signal),
     }),
     placeholderData: keepPreviousData,
-    ...useWhileShown(settings !== undefined),
+    enabled: useIsFocused() && settings !== undefined,
   });
 
   const held = data?.pages.flatMap(page => page.slots) ?? [];

@@ -5,13 +5,7 @@ import type { NoteQuery, Thumbnail } from '../model/listing';
 import type { NoteHead } from '../model/note';
 import { useNotebook } from './notebook';
 
-/** A covered screen reads nothing, however often an editor saves, and what leaves the screen leaves memory. */
-export function useWhileShown(wanted = true): {
-  enabled: boolean;
-  gcTime: number;
-} {
-  return { enabled: useIsFocused() && wanted, gcTime: 0 };
-}
+// A list's queries wait for its screen's focus, so they read nothing while an editor saves above it.
 
 export function useNoteHeads(ids: readonly string[]): readonly NoteHead[] {
   const { store } = useNotebook();
@@ -19,7 +13,6 @@ export function useNoteHeads(ids: readonly string[]): readonly NoteHead[] {
     queryKey: ['notes', 'heads', ids],
     queryFn: () => store.notes.heads(ids),
     placeholderData: keepPreviousData,
-    gcTime: 0,
   });
   return data ?? [];
 }
@@ -30,7 +23,7 @@ export function useExcerpt(id: string, search: string): string | null {
     queryKey: ['notes', 'excerpt', id, search],
     queryFn: () => store.listing.excerpt(id, search),
     placeholderData: keepPreviousData,
-    ...useWhileShown(),
+    enabled: useIsFocused(),
   });
   return data ?? null;
 }
@@ -40,7 +33,7 @@ export function useThumbnail(id: string): Thumbnail | null {
   const { data } = useQuery({
     queryKey: ['notes', 'thumbnail', id],
     queryFn: () => store.listing.thumbnail(id),
-    ...useWhileShown(),
+    enabled: useIsFocused(),
   });
   return data ?? null;
 }
@@ -58,7 +51,7 @@ export function useArchiveHasHits(search: string): boolean {
     queryFn: async ({ signal }) =>
       (await store.listing.page(query, null, signal)).notes.length > 0,
     placeholderData: keepPreviousData,
-    ...useWhileShown(searching),
+    enabled: useIsFocused() && searching,
   });
   return searching && data === true;
 }

@@ -31,7 +31,7 @@ export function CategoryChips({ value, onChange }: Props): ReactElement {
   const rowRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [width, setWidth] = useState(0);
   const [middles, setMiddles] = useState<ReadonlyMap<Choice, number>>(
-    new Map(),
+    () => new Map(),
   );
   const middle = middles.get(value);
   useEffect(() => {
