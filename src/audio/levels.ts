@@ -1,0 +1,19 @@
+/** Anything quieter is drawn as silence. */
+const FLOOR_DECIBELS = -55;
+
+/** Loudness from 0 to 100. */
+export function levelOf(decibels: number): number {
+  const share = 1 - decibels / FLOOR_DECIBELS;
+  return share > 0 ? Math.round(Math.min(share, 1) * 100) : 0;
+}
+
+/** Averages or stretches levels into `count` even steps. Peaks would draw a long talk as a solid block. */
+export function resample(levels: readonly number[], count: number): number[] {
+  if (levels.length === 0) return [];
+  return Array.from({ length: count }, (_, step) => {
+    const from = Math.floor((step * levels.length) / count);
+    const to = Math.floor(((step + 1) * levels.length) / count);
+    const span = levels.slice(from, Math.max(to, from + 1));
+    return Math.round(span.reduce((sum, level) => sum + level) / span.length);
+  });
+}

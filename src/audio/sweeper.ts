@@ -1,0 +1,25 @@
+import { Mutex } from 'async-mutex';
+import { clipPath } from '../model/paths';
+import type { PrivateFiles } from '../ports/files';
+import type { Clips } from '../store/NoteStore';
+
+/** The only code that deletes a clip. What it cannot delete stays in the ledger for the next sweep. */
+export function createSweeper(
+  clips: Clips,
+  files: PrivateFiles,
+): () => Promise<void> {
+  const turn = new Mutex();
+
+  async function sweep() {
+    const gone: string[] = [];
+    await Promise.allSettled(
+      (await clips.discarded()).map(async file => {
+        await files.remove(clipPath(file));
+        gone.push(file);
+      }),
+    );
+    if (gone.length > 0) await clips.forget(gone);
+  }
+
+  return () => turn.runExclusive(sweep).catch(() => undefined);
+}
