@@ -17,3 +17,14 @@ export function resample(levels: readonly number[], count: number): number[] {
     return Math.round(span.reduce((sum, level) => sum + level) / span.length);
   });
 }
+
+const UNMEASURED_LEVEL = 20;
+const LOUDEST_GAIN = 2.5;
+
+/** A clip's bars, scaled so that a quiet voice still fills the height. An unmeasured clip gets even ones. */
+export function outline(waveform: readonly number[], count: number): number[] {
+  if (waveform.length === 0) return resample([UNMEASURED_LEVEL], count);
+  const bars = resample(waveform, count);
+  const gain = Math.min(100 / Math.max(...bars), LOUDEST_GAIN);
+  return bars.map(level => level * gain);
+}

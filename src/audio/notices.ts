@@ -1,5 +1,3 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-
 /** Why a recording stopped without a tap on Stop. */
 export type StopReason = 'limit' | 'background' | 'call' | 'left' | 'storage';
 
@@ -15,24 +13,24 @@ export type Notice =
   /** The app was ended during a take, which does not play. */
   | { readonly kind: 'unfinished' };
 
-/** What the user has yet to be told, oldest first. */
+/** Keeps what the user has to be told until a screen is there to receive it. */
 export interface Notices {
-  readonly state: StoreApi<{ readonly waiting: readonly Notice[] }>;
   post(notice: Notice): void;
-  dismiss(notice: Notice): void;
+  receive(listener: (notice: Notice) => void): () => void;
 }
 
 export function createNotices(): Notices {
-  const state: Notices['state'] = createStore(() => ({
-    waiting: [] as readonly Notice[],
-  }));
+  const waiting: Notice[] = [];
+  const keep = (notice: Notice) => void waiting.push(notice);
+  let deliver: (notice: Notice) => void = keep;
   return {
-    state,
-    post: notice =>
-      state.setState(({ waiting }) => ({ waiting: [...waiting, notice] })),
-    dismiss: notice =>
-      state.setState(({ waiting }) => ({
-        waiting: waiting.filter(other => other !== notice),
-      })),
+    post: notice => deliver(notice),
+    receive(listener) {
+      deliver = listener;
+      for (const notice of waiting.splice(0)) listener(notice);
+      return () => {
+        deliver = keep;
+      };
+    },
   };
 }

@@ -1,4 +1,4 @@
-export function fakeSystemSettings() {
+export function createFakeSystemSettings() {
   const opened = [];
   return {
     opened,

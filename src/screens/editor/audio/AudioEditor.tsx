@@ -1,0 +1,82 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { IDLE } from '../../../audio/recording';
+import type { AudioDraft } from '../../../audio/take';
+import { Banner } from '../../../components/Banner';
+import { useFeedback } from '../../../context/feedback';
+import { useNotebook } from '../../../context/notebook';
+import { spacing } from '../../../theme';
+import { EditorFrame } from '../frame/EditorFrame';
+import { PlayerView } from './PlayerView';
+import { RecorderView } from './RecorderView';
+
+interface Props {
+  draft: AudioDraft;
+}
+
+export function AudioEditor({ draft }: Props): ReactElement {
+  const { recording } = useNotebook().audio;
+  useEffect(() => () => void recording.leave(draft.id), [recording, draft]);
+  return (
+    <EditorFrame draft={draft}>
+      <AudioContent draft={draft} />
+    </EditorFrame>
+  );
+}
+
+function AudioContent({ draft }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { attempt } = useFeedback();
+  const { audio, drafts, services } = useNotebook();
+  const clip = useStore(draft.state, ({ body }) => body.clip);
+  const state = useStore(audio.recording.state, current =>
+    current.noteId === draft.id ? current : IDLE,
+  );
+
+  function record() {
+    Keyboard.dismiss();
+    void audio.recording.start(draft);
+  }
+
+  async function openSettings() {
+    await drafts.flushAll();
+    await services.systemSettings.open();
+  }
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.content}
+    >
+      {state.refusal && (
+        <Banner
+          message={t(`audio.refusal.${state.refusal}`)}
+          {...(state.refusal === 'microphone' && {
+            icon: 'micOff',
+            action: {
+              label: t('common.openSettings'),
+              onPress: () => void attempt(openSettings),
+            },
+          })}
+        />
+      )}
+      {clip && state.phase === 'idle' ? (
+        <PlayerView
+          key={clip.file}
+          noteId={draft.id}
+          clip={clip}
+          onRecord={record}
+        />
+      ) : (
+        <RecorderView state={state} onRecord={record} />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: spacing.md },
+});

@@ -1,0 +1,65 @@
+import { phoneAudio } from '../../src/phone/audio';
+import { createFakeSound, ROOT } from './sound';
+
+/** The real phone adapter on fake libraries, with the controls of the person who holds the phone. */
+export function createFakeAudio({ files, clock, lifecycle }, os = 'android') {
+  const sound = createFakeSound(files, os);
+  const interruptions = new Set();
+  const phone = {
+    microphoneAllowed: true,
+    requests: 0,
+    onCall: false,
+    hasFocus: false,
+    screenKeptOn: false,
+  };
+
+  const permissions = {
+    PERMISSIONS: {
+      ANDROID: { RECORD_AUDIO: 'android' },
+      IOS: { MICROPHONE: 'ios' },
+    },
+    async check(name) {
+      if (name !== os) return 'unavailable';
+      return phone.microphoneAllowed ? 'granted' : 'denied';
+    },
+    async request(name) {
+      phone.requests += 1;
+      if (os === 'android') lifecycle.go('background');
+      const status = await permissions.check(name);
+      if (os === 'android') lifecycle.go('foreground');
+      return status === 'denied' ? 'blocked' : status;
+    },
+  };
+
+  const session = {
+    claim: async () => (phone.hasFocus = !phone.onCall),
+    abandon: async () => void (phone.hasFocus = false),
+    measure: sound.measure,
+    onInterrupted(listener) {
+      interruptions.add(listener);
+      return { remove: () => interruptions.delete(listener) };
+    },
+  };
+
+  const keepAwake = {
+    activateKeepAwake: () => (phone.screenKeptOn = true),
+    deactivateKeepAwake: () => (phone.screenKeptOn = false),
+  };
+
+  const libraries = { sound: sound.library, session, permissions, keepAwake };
+  return Object.assign(phone, phoneAudio({ ...libraries, os, root: ROOT }), {
+    sound: sound.state,
+    /** Lets time pass for the recorder, the player and the timers. */
+    pass(ms, decibels = -20) {
+      for (let left = ms; left > 0; left -= sound.state.tickMs) {
+        sound.tick(decibels);
+        clock.advance(sound.state.tickMs);
+      }
+    },
+    ring() {
+      phone.onCall = true;
+      if (phone.hasFocus) interruptions.forEach(listener => listener());
+      sound.interrupt();
+    },
+  });
+}
