@@ -1,9 +1,5 @@
 import type { Point } from '../note';
-
-export interface Size {
-  readonly width: number;
-  readonly height: number;
-}
+import type { Size } from './viewport';
 
 const MOST_CELLS_A_SIDE = 3000;
 

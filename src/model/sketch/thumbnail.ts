@@ -10,6 +10,8 @@ import {
 import { mergeNeighbours, pathData, type InkPath } from './path';
 import type { Paint } from './pens';
 import { simplified } from './simplify';
+import { pointCount } from './strokes';
+import { clamp } from './viewport';
 import { withoutErasedInk } from './visible';
 
 const SIDE = 200;
@@ -25,8 +27,8 @@ interface Line extends Paint {
 
 function visibleLines(body: SketchBody): Line[] {
   const onPage = ([x, y]: Point): Point => [
-    Math.min(Math.max(x, 0), body.width),
-    Math.min(Math.max(y, 0), body.height),
+    clamp(x, 0, body.width),
+    clamp(y, 0, body.height),
   ];
   const lines: Line[] = [];
   for (const trace of withoutErasedInk(body, ERASER_CELLS_PER_UNIT)) {
@@ -97,10 +99,6 @@ function onePathPerPen(paths: readonly InkPath[]): InkPath[] {
     byPen.set(pen, { ...path, d: (byPen.get(pen)?.d ?? '') + path.d });
   }
   return [...byPen.values()];
-}
-
-export function pointCount(lines: readonly Pick<Line, 'points'>[]): number {
-  return lines.reduce((sum, line) => sum + line.points.length, 0);
 }
 
 /** A likeness of at most 1,500 points, however large the sketch. It holds no erased ink. */

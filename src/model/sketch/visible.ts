@@ -1,5 +1,5 @@
 import type { Point, SketchBody } from '../note';
-import { Coverage, type Size } from './coverage';
+import { Coverage } from './coverage';
 import {
   partOf,
   pointOn,
@@ -8,6 +8,7 @@ import {
   type Curve,
 } from './curves';
 import { paintOf, type Paint } from './pens';
+import type { Size } from './viewport';
 
 /** What is left of one stroke. Its curves need not join up, and there may be none. */
 export interface Trace extends Paint {
