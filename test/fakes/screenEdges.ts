@@ -1,0 +1,11 @@
+export function fakeScreenEdges() {
+  return {
+    claimed: false,
+    claim() {
+      this.claimed = true;
+    },
+    release() {
+      this.claimed = false;
+    },
+  };
+}
