@@ -1,6 +1,7 @@
 import { listenForAlarms } from '../src/notebook/listenForAlarms';
 import type { Services } from '../src/ports/services';
 import { alarms } from './standins/alarms';
+import { audio } from './standins/audio';
 import { backButton } from './standins/backButton';
 import { clock } from './standins/clock';
 import { files } from './standins/files';
@@ -8,9 +9,11 @@ import { folders } from './standins/folders';
 import { lifecycle } from './standins/lifecycle';
 import { BrowserMomentPicker } from './standins/MomentPicker';
 import { sql } from './standins/sql';
+import { systemSettings } from './standins/systemSettings';
 
 export const services: Services = {
   alarms,
+  audio,
   backButton,
   clock,
   files,
@@ -18,6 +21,7 @@ export const services: Services = {
   lifecycle,
   MomentPicker: BrowserMomentPicker,
   sql,
+  systemSettings,
 };
 
 listenForAlarms(services);

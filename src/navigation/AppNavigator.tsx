@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
+import { AudioNotices } from '../screens/editor/audio/AudioNotices';
 import { ArchiveScreen } from '../screens/notes/ArchiveScreen';
 import { TrashScreen } from '../screens/notes/TrashScreen';
 import { ReminderSheet } from '../screens/reminders/ReminderSheet';
@@ -44,6 +45,7 @@ export function AppNavigator(): ReactElement {
       {ready && (
         <>
           <ReminderTapListener />
+          <AudioNotices />
         </>
       )}
     </NavigationContainer>

@@ -1,4 +1,6 @@
 import type { i18n } from 'i18next';
+import { createAudio, type Audio } from '../audio';
+import { plainVault, type ClipVault } from '../audio/vault';
 import { createDrafts, type Drafts } from '../editing/drafts';
 import type { Services } from '../ports/services';
 import { createReminders, type ReminderService } from '../reminders/reminders';
@@ -12,12 +14,14 @@ export interface Notebook {
   readonly i18n: i18n;
   readonly store: NoteStore;
   readonly drafts: Drafts;
+  readonly vault: ClipVault;
+  readonly audio: Audio;
   readonly reminders: ReminderService;
 }
 
 /** Starts no work of its own, because Android also runs it without a screen. */
 export async function assembleNotebook(services: Services): Promise<Notebook> {
-  const { alarms, clock, sql } = services;
+  const { alarms, clock, files, lifecycle, sql } = services;
   const i18n = wordingFor(services);
   const store = await openStore({ sql, clock });
   const drafts = createDrafts(store.notes, clock);
@@ -28,5 +32,16 @@ export async function assembleNotebook(services: Services): Promise<Notebook> {
     i18n,
     hideTitles: () => Promise.resolve(false),
   });
-  return { services, i18n, store, drafts, reminders };
+  const vault = plainVault;
+  const audio = createAudio({
+    devices: services.audio,
+    clock,
+    files,
+    lifecycle,
+    store,
+    drafts,
+    vault,
+    t: i18n.t,
+  });
+  return { services, i18n, store, drafts, vault, audio, reminders };
 }

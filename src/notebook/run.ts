@@ -7,6 +7,7 @@ export function runNotebook({
   services,
   drafts,
   reminders,
+  audio,
 }: Notebook): () => void {
   const { files, lifecycle } = services;
   // What cannot be removed now is tried again at the next launch.
@@ -14,6 +15,7 @@ export function runNotebook({
   const stops = [
     lifecycle.subscribe(() => void drafts.flushAll()),
     reminders.start(lifecycle),
+    audio.run(),
   ];
   return () => stops.forEach(stop => stop());
 }

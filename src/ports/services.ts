@@ -1,4 +1,5 @@
 import type { Alarms } from './alarms';
+import type { AudioDevices } from './audio';
 import type { BackButton } from './backButton';
 import type { Clock } from './clock';
 import type { PrivateFiles } from './files';
@@ -11,6 +12,7 @@ import type { SystemSettings } from './systemSettings';
 /** Everything that the phone provides. Each entry point builds one and hands it to the app. */
 export interface Services {
   readonly alarms: Alarms;
+  readonly audio: AudioDevices;
   readonly backButton: BackButton;
   readonly clock: Clock;
   readonly files: PrivateFiles;
