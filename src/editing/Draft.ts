@@ -1,6 +1,6 @@
 import type { MutexInterface } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Body, Note, NoteType } from '../model/note';
+import type { Body, Note, NoteContent, NoteType } from '../model/note';
 import type { Clock } from '../ports/clock';
 import { StorageFull } from '../store/errors';
 import type { Notes } from '../store/NoteStore';
@@ -41,6 +41,7 @@ const UNDO: Record<NoteType, { steps: number; title: boolean }> = {
 /** A note being edited. It outlives its screen until all of it is stored, and a save never changes its content. */
 export class Draft<B extends Body = Body> {
   readonly id: string;
+  readonly inTrash: boolean;
   readonly state: StoreApi<DraftState<B>>;
   private readonly history: History;
   private readonly timer: SaveTimer;
@@ -55,6 +56,7 @@ export class Draft<B extends Body = Body> {
     private readonly around: Surroundings,
   ) {
     this.id = note.id;
+    this.inTrash = note.trashedAt !== null;
     this.history = new History(UNDO[note.type].steps);
     this.timer = new SaveTimer(around.clock, () => void this.flush());
     this.copy = new StoredCopy(
@@ -99,6 +101,17 @@ export class Draft<B extends Body = Body> {
     if (body === before) return;
     this.history.record({ body: before }, group, this.around.clock.now());
     this.apply({ body });
+  }
+
+  /** Changes the title and the body in one undo step. */
+  replace({ title, body }: NoteContent<B>): void {
+    const before = this.state.getState();
+    this.history.record(
+      { title: before.title, body: before.body },
+      undefined,
+      this.around.clock.now(),
+    );
+    this.apply({ title, body });
   }
 
   setCategory(categoryId: string | null): void {

@@ -54,7 +54,11 @@ export class History {
   ): Step | undefined {
     this.run = null;
     const step = from.pop();
-    if (step) to.push(step.body ? { body } : { title });
+    if (!step) return undefined;
+    to.push({
+      ...('title' in step && { title }),
+      ...('body' in step && { body }),
+    });
     return step;
   }
 }
