@@ -10,6 +10,7 @@ import { Screen } from '../../../components/Screen';
 import { useNoteActions } from '../../../context/noteActions';
 import type { Draft } from '../../../editing/Draft';
 import { sizes, themedSheet } from '../../../theme';
+import { ReminderBell } from '../../reminders/ReminderBell';
 import { NoteDetails, NoteHeading } from './NoteHeading';
 import { SaveFailureBanner } from './SaveFailureBanner';
 import { TitleField } from './TitleField';
@@ -52,6 +53,7 @@ export function EditorFrame({
           title={titleInHeader && <TitleField draft={draft} inHeader />}
         >
           {detailsInHeader && <NoteDetails draft={draft} />}
+          <ReminderBell draft={draft} />
           <NoteMenu draft={draft} menu={menu} />
         </Header>
         <SaveFailureBanner />
