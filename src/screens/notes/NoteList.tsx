@@ -6,8 +6,8 @@ import { clearOfFloatingButton } from '../../components/FloatingButton';
 import { useCategories } from '../../context/categories';
 import type { NoteWindow, Slot } from '../../context/noteWindow';
 import type { NoteQuery } from '../../model/listing';
+import { useNow } from '../reminders/useNow';
 import { BlankRow, NoteRow } from './NoteRow';
-import { useNow } from './useNow';
 import type { Selection } from './useSelection';
 
 interface Props {
@@ -26,7 +26,7 @@ export function NoteList({
   onOpen,
 }: Props): ReactElement {
   const categories = useCategories();
-  const now = useNow(notes.slots);
+  const now = useNow();
   const listRef = useRef<FlatList<Slot>>(null);
   useScrollToTop(listRef);
 

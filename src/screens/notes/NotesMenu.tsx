@@ -11,6 +11,11 @@ export function NotesMenu({ select }: { select: MenuItem }): ReactElement {
   const items: (MenuItem | false)[] = [
     select,
     {
+      icon: 'bell',
+      label: t('reminders.list.title'),
+      onPress: () => navigation.navigate('Reminders'),
+    },
+    {
       icon: 'archive',
       label: t('notes.archive'),
       onPress: () => navigation.navigate('Archive'),
