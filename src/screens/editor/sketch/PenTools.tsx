@@ -94,11 +94,7 @@ export function Eraser({ easel }: Props): ReactElement {
 const useStyles = themedSheet(colors => ({
   colours: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   cell: { alignItems: 'center' },
-  widths: {
-    flex: PEN_WIDTHS.length,
-    flexDirection: 'row',
-    justifyContent: 'space-around',
-  },
+  widths: { flexDirection: 'row' },
   choice: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { IconButton } from '../../../components/IconButton';
 import type { MenuItem } from '../../../components/Menu';
 import { useFeedback } from '../../../context/feedback';
 import { useNotebook } from '../../../context/notebook';
@@ -11,9 +11,10 @@ import type { SketchBody } from '../../../model/note';
 import { cleared } from '../../../model/sketch/strokes';
 import { sizes } from '../../../theme';
 import { EditorFrame } from '../frame/EditorFrame';
+import { UndoRedo } from '../frame/Toolbar';
 import { Canvas } from './Canvas';
 import { Easel } from './Easel';
-import { FULL_ROW, Toolbar } from './Toolbar';
+import { FULL_ROW, ToolsBelow, ToolsBeside } from './SketchTools';
 import { useScreenEdges } from './useScreenEdges';
 
 interface Props {
@@ -25,7 +26,6 @@ export function SketchEditor({ draft }: Props): ReactElement {
   const { confirm } = useFeedback();
   const { clock } = useNotebook().services;
   const { width, height } = useWindowDimensions();
-  const { bottom } = useSafeAreaInsets();
   const [easel] = useState(() => new Easel(draft, clock));
   const empty = useStore(draft.state, ({ body }) => body.strokes.length === 0);
   useScreenEdges();
@@ -50,24 +50,27 @@ export function SketchEditor({ draft }: Props): ReactElement {
   };
   const narrow = width < FULL_ROW;
   const beside = width > Math.max(height, sizes.sheet);
+  const actions = (
+    <>
+      <UndoRedo draft={draft} />
+      {!narrow && <IconButton {...clear} />}
+    </>
+  );
   return (
-    <EditorFrame draft={draft} titleInHeader menu={narrow ? [clear] : []}>
-      <View
-        style={[styles.body, beside && [styles.row, { paddingBottom: bottom }]]}
-      >
+    <EditorFrame
+      draft={draft}
+      titleInHeader
+      menu={narrow ? [clear] : []}
+      footer={!beside && <ToolsBelow easel={easel}>{actions}</ToolsBelow>}
+    >
+      <View style={styles.body}>
         <Canvas draft={draft} easel={easel} />
-        <Toolbar
-          draft={draft}
-          easel={easel}
-          clear={narrow ? null : clear}
-          beside={beside}
-        />
+        {beside && <ToolsBeside easel={easel}>{actions}</ToolsBeside>}
       </View>
     </EditorFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
-  row: { flexDirection: 'row' },
+  body: { flex: 1, flexDirection: 'row' },
 });
