@@ -1,3 +1,6 @@
+import { LIMITS } from './limits';
+import { cleanText, lengthOf } from './text';
+
 export interface Category {
   readonly id: string;
   readonly name: string;
@@ -11,4 +14,34 @@ export class InvalidCategoryName extends Error {
   constructor(readonly fault: CategoryNameFault) {
     super(`Invalid category name: ${fault}`);
   }
+}
+
+/** The two chips that stand beside the categories. */
+const RESERVED_NAMES = ['All', 'Uncategorised'];
+
+/** Equal for names that differ only in case or in Unicode form. Accents count. */
+export function categoryKeyOf(name: string): string {
+  return name
+    .toLowerCase()
+    .toUpperCase()
+    .toLowerCase()
+    .replace(/i\u0307/g, 'i')
+    .normalize('NFC');
+}
+
+/** Returns the name as it is stored, or throws `InvalidCategoryName`. */
+export function checkCategoryName(
+  typed: string,
+  otherNames: readonly string[],
+): string {
+  const name = cleanText(typed).replace(/\s+/g, ' ').trim();
+  if (name === '') throw new InvalidCategoryName('empty');
+  if (lengthOf(name) > LIMITS.categoryName) {
+    throw new InvalidCategoryName('tooLong');
+  }
+  const taken = [...RESERVED_NAMES, ...otherNames].map(categoryKeyOf);
+  if (taken.includes(categoryKeyOf(name))) {
+    throw new InvalidCategoryName('taken');
+  }
+  return name;
 }

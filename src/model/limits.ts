@@ -6,3 +6,10 @@ export const LIMITS = {
   items: 500,
   categoryName: 40,
 } as const;
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export const KEPT_FOR_MS = {
+  trash: 30 * DAY_MS,
+  previousVersion: 7 * DAY_MS,
+} as const;

@@ -1,0 +1,90 @@
+import { type Category, checkCategoryName } from '../model/category';
+import { sortKeyOf } from '../model/fold';
+import { newId } from '../model/id';
+import type { Clock } from '../ports/clock';
+import type { Connection, Reader } from './Connection';
+import { commitErasure } from './erase';
+import type { Categories } from './NoteStore';
+import { isoOf } from './rows';
+import { statement } from './statements';
+
+interface CategoryRow extends Omit<Category, 'createdAt'> {
+  readonly created_at: number;
+}
+
+export function createCategories(
+  connection: Connection,
+  clock: Clock,
+): Categories {
+  return {
+    all: () => readCategories(connection),
+
+    async counts() {
+      const rows = await connection.query<{ id: string; notes: number }>(
+        `SELECT id, (SELECT count(*) FROM notes WHERE category_id = categories.id AND shelf = 0) AS notes
+         FROM categories`,
+      );
+      return new Map(rows.map(row => [row.id, row.notes]));
+    },
+
+    add: ({ name: typed, color }) =>
+      connection.turn(async turn => {
+        const id = newId();
+        const name = await freeName(turn, typed, id);
+        const now = clock.now();
+        await turn.commit(
+          [statement(INSERT, id, name, color, now)],
+          ['categories'],
+        );
+        return { id, name, color, createdAt: isoOf(now) };
+      }),
+
+    update: (id, { name: typed, color }) =>
+      connection.turn(async turn => {
+        const name = await freeName(turn, typed, id);
+        await turn.commit([statement(UPDATE, name, color, id)], ['categories']);
+      }),
+
+    remove: id =>
+      connection.turn(turn =>
+        commitErasure(
+          turn,
+          [statement(DELETE, id)],
+          ['categories', 'notes', 'reminders'],
+        ),
+      ),
+  };
+}
+
+async function readCategories(reader: Reader): Promise<Category[]> {
+  const rows = await reader.query<CategoryRow>(
+    'SELECT id, name, color, created_at FROM categories ORDER BY name',
+  );
+  return rows
+    .map(row => ({ row, key: sortKeyOf(row.name) }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ row: { id, name, color, created_at } }) => ({
+      id,
+      name,
+      color,
+      createdAt: isoOf(created_at),
+    }));
+}
+
+async function freeName(reader: Reader, typed: string, id: string) {
+  const others = await reader.query<{ name: string }>(
+    'SELECT name FROM categories WHERE id <> ?',
+    [id],
+  );
+  return checkCategoryName(
+    typed,
+    others.map(other => other.name),
+  );
+}
+
+const INSERT =
+  'INSERT INTO categories (id, name, color, created_at) VALUES (?, ?, ?, ?)';
+
+const UPDATE = 'UPDATE categories SET name = ?, color = ? WHERE id = ?';
+
+const DELETE = 'DELETE FROM categories WHERE id = ?';

@@ -1,0 +1,54 @@
+import type { Body } from '../model/note';
+import { searchableText } from '../model/preview';
+import { wordsOf } from '../model/search';
+import { thumbnailOf } from '../model/sketch/thumbnail';
+import type { SqlStatement } from '../ports/sql';
+import { readPlain } from './bodies/plain';
+import type { Turn } from './Connection';
+import { type NoteRow, SELECT_NOTES } from './rows';
+import { KEY_OF_ID, statement } from './statements';
+
+/** The search words and the thumbnail of a note. `body` is null for a locked one, which shows only its title. */
+export function derivedRows(
+  id: string,
+  title: string,
+  body: Body | null,
+): SqlStatement[] {
+  const rows = [statement(WRITE_WORDS, id, searchWordsOf(title, body))];
+  if (body?.type === 'sketch') {
+    const thumbnail = JSON.stringify(thumbnailOf(body));
+    rows.push(statement(WRITE_THUMBNAIL, thumbnail, id));
+  }
+  return rows;
+}
+
+export function searchWordsOf(title: string, body: Body | null): string {
+  return wordsOf(`${title} ${body ? searchableText(body) : ''}`).join(' ');
+}
+
+/** Notes whose derived rows lag behind a save, each with its body unless it is locked. */
+export async function staleNotes(
+  turn: Turn,
+): Promise<{ row: NoteRow; body: Body | null }[]> {
+  const rows = await turn.query<NoteRow>(`${SELECT_NOTES} WHERE stale`);
+  const notes = [];
+  for (const row of rows) {
+    notes.push({ row, body: row.locked ? null : await readPlain(turn, row) });
+  }
+  return notes;
+}
+
+export async function settle(turn: Turn): Promise<void> {
+  const stale = await staleNotes(turn);
+  await turn.commit(
+    stale.flatMap(({ row, body }) => [
+      ...derivedRows(row.id, row.title, body),
+      statement('UPDATE notes SET stale = 0 WHERE k = ?', row.k),
+    ]),
+    stale.some(({ body }) => body?.type === 'sketch') ? ['notes'] : [],
+  );
+}
+
+const WRITE_WORDS = `REPLACE INTO search (note, words) VALUES (${KEY_OF_ID}, ?)`;
+
+const WRITE_THUMBNAIL = `UPDATE sketches SET thumbnail = ? WHERE note = ${KEY_OF_ID}`;

@@ -1,0 +1,68 @@
+import type { Thumbnail } from '../../model/listing';
+import { excerptOf } from '../../model/preview';
+import { wordsOf } from '../../model/search';
+import { readPlain } from '../bodies/plain';
+import type { Connection } from '../Connection';
+import type { Listing } from '../NoteStore';
+import { fromJson, readRow } from '../rows';
+import { KEY_OF_ID } from '../statements';
+import { Matcher } from './Matcher';
+import { Searcher } from './Searcher';
+import {
+  entryOf,
+  PAGE_SIZE,
+  pageOf,
+  SUMMARY_COLUMNS,
+  type SummaryRow,
+  walkOf,
+} from './walk';
+
+export function createListing(connection: Connection): Listing {
+  const matcher = new Matcher(connection);
+  const searcher = new Searcher(connection, matcher);
+
+  return {
+    async page(query, after = null, signal) {
+      const words = wordsOf(query.search ?? '');
+      if (words.length > 0) return searcher.page(query, words, after, signal);
+      const { place, from, where, order, params } = walkOf(query, after);
+      const rows = await connection.query<SummaryRow>(
+        `SELECT ${SUMMARY_COLUMNS}, ${place} FROM ${from}
+         WHERE ${where} ORDER BY ${order} LIMIT ${PAGE_SIZE + 1}`,
+        params,
+      );
+      return pageOf(rows.map(entryOf));
+    },
+
+    ids: query =>
+      connection.turn(async turn => {
+        const words = wordsOf(query.search ?? '');
+        const match =
+          words.length > 0 ? await matcher.match(turn, words) : null;
+        const { from, where, order, params } = walkOf(query, null);
+        const rows = await turn.query<{ id: string }>(
+          `SELECT id FROM ${from}
+           ${match ? `CROSS JOIN search ON note = k AND ${match.where}` : ''}
+           WHERE ${where} ORDER BY ${order}`,
+          [...(match?.params ?? []), ...params],
+        );
+        return rows.map(row => row.id);
+      }),
+
+    excerpt: (id, search) =>
+      connection.turn(async turn => {
+        const row = await readRow(turn, id);
+        const isWritten = row?.type === 'text' || row?.type === 'checklist';
+        if (!isWritten || row.locked) return null;
+        return excerptOf(await readPlain(turn, row), search);
+      }),
+
+    async thumbnail(id) {
+      const [row] = await connection.query<{ thumbnail: string | null }>(
+        `SELECT thumbnail FROM sketches WHERE note = ${KEY_OF_ID}`,
+        [id],
+      );
+      return fromJson<Thumbnail>(row?.thumbnail);
+    },
+  };
+}
