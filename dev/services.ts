@@ -8,6 +8,7 @@ import { files } from './standins/files';
 import { folders } from './standins/folders';
 import { lifecycle } from './standins/lifecycle';
 import { BrowserMomentPicker } from './standins/MomentPicker';
+import { browserScreenEdges } from './standins/screenEdges';
 import { sql } from './standins/sql';
 import { systemSettings } from './standins/systemSettings';
 
@@ -20,6 +21,7 @@ export const services: Services = {
   folders,
   lifecycle,
   MomentPicker: BrowserMomentPicker,
+  screenEdges: browserScreenEdges(),
   sql,
   systemSettings,
 };

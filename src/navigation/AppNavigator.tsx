@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { AudioNotices } from '../screens/editor/audio/AudioNotices';
+import { EditorScreen } from '../screens/editor/EditorScreen';
 import { ArchiveScreen } from '../screens/notes/ArchiveScreen';
 import { TrashScreen } from '../screens/notes/TrashScreen';
 import { ReminderSheet } from '../screens/reminders/ReminderSheet';
@@ -13,6 +14,9 @@ import { Tabs } from './Tabs';
 import type { StackRoutes } from './types';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** A swipe back from anywhere on the screen would take strokes and seeks for itself. */
+const EDITOR = { fullScreenGestureEnabled: false };
 
 /** The sheet draws its own scrim and motion. */
 const SHEET = {
@@ -32,6 +36,7 @@ export function AppNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Editor" component={EditorScreen} options={EDITOR} />
         <Stack.Screen name="Archive" component={ArchiveScreen} />
         <Stack.Screen name="Trash" component={TrashScreen} />
         <Stack.Screen name="Permissions" component={PermissionsScreen} />

@@ -6,6 +6,7 @@ import type { PrivateFiles } from './files';
 import type { Folders } from './folders';
 import type { Lifecycle } from './lifecycle';
 import type { MomentPicker } from './momentPicker';
+import type { ScreenEdges } from './screenEdges';
 import type { Sql } from './sql';
 import type { SystemSettings } from './systemSettings';
 
@@ -19,6 +20,7 @@ export interface Services {
   readonly folders: Folders;
   readonly lifecycle: Lifecycle;
   readonly MomentPicker: MomentPicker;
+  readonly screenEdges: ScreenEdges;
   readonly sql: Sql;
   readonly systemSettings: SystemSettings;
 }

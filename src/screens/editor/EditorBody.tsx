@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import type { Draft } from '../../editing/Draft';
+import type { AudioBody, SketchBody, TextBody } from '../../model/note';
+import { AudioEditor } from './audio/AudioEditor';
+import { SketchEditor } from './sketch/SketchEditor';
+import { TextEditor } from './text/TextEditor';
+
+export function EditorBody({ draft }: { draft: Draft }): ReactElement {
+  // Converting a note changes its type while it is open.
+  const type = useStore(draft.state, state => state.body.type);
+  switch (type) {
+    case 'text':
+    case 'checklist':
+      return <TextEditor draft={draft as Draft<TextBody>} />;
+    case 'audio':
+      return <AudioEditor draft={draft as Draft<AudioBody>} />;
+    case 'sketch':
+      return <SketchEditor draft={draft as Draft<SketchBody>} />;
+  }
+}

@@ -1,0 +1,37 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { setImmediate } from 'node:timers/promises';
+import { App } from '../App';
+import { newNote } from '../src/model/content';
+import { createPhone } from './phone';
+
+/** Runs `action`, then lets the database calls that it started finish. */
+export function settle(action = () => {}) {
+  return act(async () => {
+    await action();
+    for (let turn = 0; turn < 100; turn++) await setImmediate();
+    // TanStack Query tells its observers on a timer.
+    await new Promise(resolve => setTimeout(resolve));
+  });
+}
+
+/** Stores notes given as a title, a body and any other fields. */
+export async function addNotes(phone, ...fields) {
+  const notes = fields.map(note => newNote(note, phone.services.clock.now()));
+  const { store } = await phone.notebook();
+  await settle(() => store.notes.add(notes));
+  return notes;
+}
+
+/** Renders the real app, and gives its notebook. */
+export async function launchApp(phone = createPhone()) {
+  await render(<App services={phone.services} />);
+  await settle();
+  return { phone, ...(await phone.notebook()) };
+}
+
+/** Kills the app with no chance to save, and launches it again. */
+export async function restartApp(phone) {
+  await phone.kill();
+  await screen.unmount();
+  return launchApp(phone);
+}

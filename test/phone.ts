@@ -1,0 +1,77 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { listenForAlarms } from '../src/notebook/listenForAlarms';
+import { openNotebook } from '../src/notebook/open';
+import { createFakeAlarms } from './fakes/alarms';
+import { createFakeAudio } from './fakes/audio';
+import { createFakeBackButton } from './fakes/backButton';
+import { createFakeClock } from './fakes/clock';
+import { createNodeFiles } from './fakes/files';
+import { createFakeFolders } from './fakes/folders';
+import { createFakeLifecycle } from './fakes/lifecycle';
+import { FakeMomentPicker } from './fakes/MomentPicker';
+import { fakeScreenEdges } from './fakes/screenEdges';
+import { createNodeSql } from './fakes/sql';
+import { createFakeSystemSettings } from './fakes/systemSettings';
+
+const phones = new Set();
+
+afterEach(async () => {
+  for (const phone of phones) await phone.dispose();
+});
+
+/**
+ * A phone with a fresh install. `services` is what the running process was
+ * handed. The disk, the clock and the alarms outlive `kill`.
+ */
+export function createPhone() {
+  const folder = mkdtempSync(join(tmpdir(), 'privacy-notes-'));
+  const clock = createFakeClock();
+  const files = createNodeFiles(folder);
+  const lasting = {
+    alarms: createFakeAlarms(clock),
+    clock,
+    files,
+    folders: createFakeFolders(folder),
+    MomentPicker: FakeMomentPicker,
+    systemSettings: createFakeSystemSettings(),
+  };
+
+  function startProcess() {
+    const lifecycle = createFakeLifecycle();
+    const services = {
+      ...lasting,
+      audio: createFakeAudio({ files, clock, lifecycle }),
+      backButton: createFakeBackButton(),
+      lifecycle,
+      screenEdges: fakeScreenEdges(),
+      sql: createNodeSql(folder),
+    };
+    listenForAlarms(services);
+    return services;
+  }
+
+  async function endProcess() {
+    await phone.services.sql.kill();
+    clock.dropTimers();
+  }
+
+  const phone = {
+    folder,
+    services: startProcess(),
+    notebook: () => openNotebook(phone.services),
+    /** Ends the process with no chance to save, and starts another. */
+    async kill() {
+      await endProcess();
+      phone.services = startProcess();
+    },
+    async dispose() {
+      phones.delete(phone);
+      await endProcess();
+      rmSync(folder, { recursive: true, force: true });
+    },
+  };
+  phones.add(phone);
+  return phone;
+}
