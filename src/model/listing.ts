@@ -11,7 +11,7 @@ export interface NoteQuery {
   readonly search?: string;
 }
 
-/** A small drawing of bounded size, in the coordinates of its sketch. */
+/** A small drawing of bounded size, framed around the ink of its sketch. */
 export interface Thumbnail {
   readonly width: number;
   readonly height: number;

@@ -22,6 +22,7 @@ export interface Turn extends Reader {
 export class Connection implements Reader {
   /** Counts commits, so that whatever was read can tell when it is out of date. */
   revision = 0;
+  turns = 0;
 
   private readonly queue = new Mutex();
   private readonly subscriptions = new Set<{
@@ -50,6 +51,7 @@ export class Connection implements Reader {
 
   /** The task must use only the turn that it is handed: a call to the store would wait for it for ever. */
   turn<T>(task: (turn: Turn) => Promise<T>): Promise<T> {
+    this.turns++;
     return this.queue.runExclusive(() => task(this.access));
   }
 

@@ -117,6 +117,8 @@ export interface Memo<T> {
 export interface Upkeep {
   /** Deletes notes trashed over 30 days ago, and previous versions kept over a week ago. */
   expire(): Promise<void>;
+  /** Counts calls to the store, so it stands still while the app is idle. */
+  activity(): number;
   scrubOwed(): Promise<boolean>;
   /** Rewrites the file so that no deleted text is left in it. It holds up every other call. */
   scrub(): Promise<void>;

@@ -13,6 +13,7 @@ export function createUpkeep(connection: Connection, clock: Clock): Upkeep {
         await expireTrash(turn, clock.now() - KEPT_FOR_MS.trash);
         await expireVersions(turn, clock.now() - KEPT_FOR_MS.previousVersion);
       }),
+    activity: () => connection.turns,
     scrubOwed: () => scrubOwed(connection),
     scrub: () => connection.turn(scrub),
   };

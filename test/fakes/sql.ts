@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import type {
   Database,
   Sql,
@@ -24,8 +24,8 @@ export interface NodeSql extends Sql {
   failWrite(nth: number, message?: string): void;
   /** Holds every call, or those whose SQL matches, until the returned function is called. */
   hold(pattern?: RegExp): () => void;
-  /** Drops every connection, as a killed app does. */
-  closeAll(): Promise<void>;
+  /** Drops every connection and never answers another call, as in a dead process. */
+  kill(): Promise<void>;
 }
 
 /** The test driver, on real files in `folder`, with switches for faults. */
@@ -95,7 +95,11 @@ export function createNodeSql(folder: string): NodeSql {
       };
     },
 
-    async closeAll() {
+    async kill() {
+      driver.hold();
+      // Calls that have already started finish first.
+      await setTimeout(driver.delayMs);
+      await setImmediate();
       const databases = [...open];
       open.clear();
       await Promise.all(databases.map(database => database.close()));
