@@ -1,21 +1,24 @@
 import { TEMP_FOLDER } from '../model/paths';
 import type { PrivateFiles } from '../ports/files';
+import { startScrubbing } from '../upkeep/scrubbing';
 import type { Notebook } from './assemble';
 
 /** Starts the work that goes on while the app has a screen, and returns the function that stops it. */
 export function runNotebook({
   services,
+  store,
   drafts,
   reminders,
   audio,
 }: Notebook): () => void {
-  const { files, lifecycle } = services;
+  const { clock, files, lifecycle } = services;
   // What cannot be removed now is tried again at the next launch.
   emptyTempFolder(files).catch(() => undefined);
   const stops = [
     lifecycle.subscribe(() => void drafts.flushAll()),
     reminders.start(lifecycle),
     audio.run(),
+    startScrubbing({ store, clock, busy: drafts.anyOpen }),
   ];
   return () => stops.forEach(stop => stop());
 }
