@@ -1,1 +1,20 @@
-export default {};
+export default {
+  running: 'Exporting notes',
+  progress: '{{done, number}} of {{total, number}}',
+  done_one: 'Exported {{count, number}} note',
+  done_other: 'Exported {{count, number}} notes',
+  stopped_one: 'Export stopped after {{count, number}} note',
+  stopped_other: 'Export stopped after {{count, number}} notes',
+  noAccess: 'Export cancelled – no folder access.',
+  leftOut_one: "{{count, number}} note wasn't exported",
+  leftOut_other: "{{count, number}} notes weren't exported",
+  unknownNote: 'Unknown note',
+  reasons: {
+    full: 'No room left in that folder',
+    unreadable: "Couldn't be read",
+    unwritable: "Couldn't be written – try another folder",
+    noRecording: 'Skipped – no recording',
+    locked: 'Skipped – locked',
+    deleted: 'Skipped – deleted in the meantime',
+  },
+};

@@ -1,0 +1,34 @@
+import { isBlank } from '../model/content';
+import type { ChecklistBody, NoteContent, TextBody } from '../model/note';
+
+type Written = NoteContent<TextBody | ChecklistBody>;
+
+/** The contents of a .txt export. A checklist's title is only in its file's name. */
+export function fileText({ title, body }: Written): string {
+  return body.type === 'text'
+    ? `${oneLine(title)}\n\n${bodyText(body)}`
+    : bodyText(body);
+}
+
+/** A message has no file name, so any title leads it. */
+export function shareText({ title, body }: Written): string {
+  return [oneLine(title), bodyText(body).trimEnd()]
+    .filter(part => !isBlank(part))
+    .join('\n\n');
+}
+
+function bodyText(body: Written['body']): string {
+  switch (body.type) {
+    case 'text':
+      return body.text.replace(/\r\n?/g, '\n');
+    case 'checklist':
+      return body.items
+        .filter(item => !isBlank(item.text))
+        .map(item => `[${item.checked ? 'x' : ' '}] ${oneLine(item.text)}\n`)
+        .join('');
+  }
+}
+
+function oneLine(text: string): string {
+  return text.replace(/[\r\n]+/g, ' ');
+}
