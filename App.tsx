@@ -8,6 +8,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Screen } from './src/components/Screen';
+import { ExportProvider } from './src/context/export';
 import { FeedbackProvider } from './src/context/feedback';
 import { NotebookProvider } from './src/context/NotebookProvider';
 import { useOpening } from './src/context/opening';
@@ -46,12 +47,20 @@ function Notebook({ services }: Props): ReactElement {
     case 'opening':
       return <Screen />;
     case 'failed':
-      return <OpenFailedScreen error={opening.error} onRetry={opening.retry} />;
+      return (
+        <OpenFailedScreen
+          services={services}
+          error={opening.error}
+          onRetry={opening.retry}
+        />
+      );
     case 'open':
       return (
         <NotebookProvider notebook={opening.notebook}>
           <CrashGuard>
-            <AppNavigator />
+            <ExportProvider>
+              <AppNavigator />
+            </ExportProvider>
           </CrashGuard>
         </NotebookProvider>
       );

@@ -2,6 +2,8 @@ import type { i18n } from 'i18next';
 import { createAudio, type Audio } from '../audio';
 import { plainVault, type ClipVault } from '../audio/vault';
 import { createDrafts, type Drafts } from '../editing/drafts';
+import { createExporter, type Exporter } from '../export/exporter';
+import { displayTitle } from '../i18n/format';
 import type { Services } from '../ports/services';
 import { createReminders, type ReminderService } from '../reminders/reminders';
 import type { NoteStore } from '../store/NoteStore';
@@ -16,6 +18,7 @@ export interface Notebook {
   readonly drafts: Drafts;
   readonly vault: ClipVault;
   readonly audio: Audio;
+  readonly exporter: Exporter;
   readonly reminders: ReminderService;
 }
 
@@ -43,5 +46,11 @@ export async function assembleNotebook(services: Services): Promise<Notebook> {
     vault,
     t: i18n.t,
   });
-  return { services, i18n, store, drafts, vault, audio, reminders };
+  const exporter = createExporter({
+    drafts,
+    notes: store.notes,
+    vault,
+    titleOf: note => displayTitle(i18n.t, note),
+  });
+  return { services, i18n, store, drafts, vault, audio, exporter, reminders };
 }
