@@ -1,0 +1,176 @@
+import type { Locator, Page } from '@playwright/test';
+import { expect, test } from './fixtures';
+import {
+  button,
+  chooseFromMenu,
+  createTextNote,
+  expectAccessible,
+  field,
+  goBack,
+  noteRow,
+  selectNote,
+} from './steps';
+
+const rows = (page: Page) =>
+  page.getByTestId('note-row').filter({ visible: true });
+const choice = (page: Page | Locator, name: string) =>
+  page.getByRole('radio', { name, exact: true });
+const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name }).click();
+
+async function addCategory(page: Page, name: string): Promise<void> {
+  await openTab(page, 'Categories');
+  await button(page, 'New category').click();
+  await expect(field(page, 'Name')).toBeFocused();
+  await page.keyboard.type(`${name}\n`);
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('Acceptance check 1: the first launch is empty and asks for nothing', async ({
+  page,
+}) => {
+  await expect(
+    page.getByText('No notes yet. Tap + to create one.'),
+  ).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await openTab(page, 'Categories');
+  await expect(
+    page.getByText('Create categories to group your notes.'),
+  ).toBeVisible();
+});
+
+test('Acceptance check 2: a text note is saved and searchable', async ({
+  page,
+}) => {
+  await createTextNote(page, 'Groceries', 'milk');
+  await expect(rows(page)).toHaveText([/^Groceriesmilk/]);
+  await field(page, 'Search notes').fill('bread');
+  await expect(page.getByText('No notes match "bread".')).toBeVisible();
+  await field(page, 'Search notes').fill('milk');
+  await expect(rows(page)).toHaveText([/^Groceries/]);
+  await expect(page.getByTestId('hit')).toHaveText(['milk']);
+});
+
+test('Acceptance check 10: deleting a category keeps its notes', async ({
+  page,
+  phone,
+}) => {
+  await addCategory(page, 'Work');
+  await button(page, 'Work 0 notes').click();
+  await expect(choice(page, 'Work')).toBeChecked();
+  await expect(page.getByText('No notes in this category.')).toBeVisible();
+  await createTextNote(page, 'Agenda');
+  await createTextNote(page, 'Budget');
+
+  await openTab(page, 'Categories');
+  await expect(button(page, 'Work 2 notes')).toBeVisible();
+  await button(page, 'Options for Work').click();
+  await page.getByRole('menuitem', { name: 'Delete' }).click();
+  await button(page, 'Delete').click();
+  await openTab(page, 'Notes');
+  await expect(choice(page, 'All')).toBeChecked();
+
+  await phone.restart();
+  await choice(page, 'Uncategorised').click();
+  await expect(rows(page)).toHaveText([/^Budget/, /^Agenda/]);
+});
+
+test('a search ignores case and accents in any script, and marks its hits', async ({
+  page,
+}) => {
+  await createTextNote(page, 'Ďakujem', 'First line\nje to veľmi dobré');
+  await createTextNote(page, 'Молоко');
+  await createTextNote(page, 'Room', '明天会议室');
+  for (const [search, hit] of Object.entries({
+    velmi: 'veľmi',
+    молоко: 'Молоко',
+    会议: '会议',
+  })) {
+    await field(page, 'Search notes').fill(search);
+    await expect(page.getByTestId('hit')).toHaveText([hit]);
+    await expect(rows(page)).toHaveCount(1);
+  }
+});
+
+test("an Arabic note's row runs right to left in an English list", async ({
+  page,
+}) => {
+  await createTextNote(page, 'قائمة', 'حليب وخبز');
+  await createTextNote(page, 'List', 'milk');
+  for (const line of ['قائمة', 'حليب وخبز']) {
+    await expect(noteRow(page, line)).toHaveCSS('direction', 'rtl');
+    await expect(noteRow(page, line)).toHaveCSS('text-align', 'right');
+  }
+  await expect(noteRow(page, 'milk')).toHaveCSS('direction', 'ltr');
+});
+
+test('Escape closes the topmost thing, and a dialog holds the focus', async ({
+  page,
+}) => {
+  await createTextNote(page, 'Plan');
+  await selectNote(page, 'Plan');
+  await button(page, 'Move to category').click();
+  await button(page, 'New category').click();
+  const dialog = page.getByRole('dialog', { name: 'New category' });
+  for (let presses = 0; presses < 15; presses++) {
+    await page.keyboard.press('Tab');
+    await expect(dialog.locator(':focus')).toHaveCount(1);
+  }
+  for (const topmost of [
+    dialog,
+    page.getByRole('dialog', { name: 'Move to category' }),
+    page.getByText('1 selected'),
+  ]) {
+    await expect(topmost).toBeVisible();
+    await page.keyboard.press('Escape');
+    await expect(topmost).toBeHidden();
+  }
+  await noteRow(page, 'Plan').click();
+  await expect(field(page, 'Title')).toHaveValue('Plan');
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`the tabs and their screens are accessible in ${colorScheme}`, async ({
+    page,
+  }) => {
+    test.slow();
+    await page.emulateMedia({ colorScheme });
+    const steps = [
+      () => openTab(page, 'Settings'),
+      () => page.getByRole('button', { name: 'Default sort' }).click(),
+      () => choice(page, 'Title').click(),
+      () => page.getByRole('switch', { name: 'Keep deleted notes' }).click(),
+      () => page.getByRole('button', { name: 'Permissions' }).click(),
+      () => goBack(page).then(() => addCategory(page, 'Home')),
+      () => button(page, 'Options for Home').click(),
+      () => page.getByRole('menuitem', { name: 'Edit category' }).click(),
+      () =>
+        button(page, 'Cancel')
+          .click()
+          .then(() => openTab(page, 'Notes')),
+      () => button(page, 'New note').click(),
+      () =>
+        button(page, 'Close')
+          .click()
+          .then(() => createTextNote(page, 'Plan', 'milk')),
+      () => field(page, 'Search notes').fill('milk'),
+      () => selectNote(page, 'Plan'),
+      () => button(page, 'Move to category').click(),
+      () =>
+        button(page, 'Close')
+          .click()
+          .then(() => button(page, 'Delete').click()),
+      () =>
+        page
+          .getByRole('dialog')
+          .getByRole('button', { name: 'Delete' })
+          .click(),
+      () => chooseFromMenu(page, 'Trash'),
+      () => goBack(page).then(() => chooseFromMenu(page, 'Archive')),
+    ];
+    for (const step of steps) {
+      await step();
+      await expectAccessible(page);
+    }
+  });
+}
