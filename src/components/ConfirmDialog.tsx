@@ -7,7 +7,8 @@ export interface Question {
   readonly title: string;
   readonly message?: string;
   readonly confirmLabel: string;
-  readonly cancelLabel?: string;
+  /** Null makes it a notice with one button. */
+  readonly cancelLabel?: string | null;
   readonly danger?: boolean;
 }
 
@@ -29,11 +30,13 @@ export function ConfirmDialog({ question, onAnswer }: Props): ReactElement {
       onClosed={() => onAnswer(answer === true)}
       actions={
         <>
-          <Button
-            variant="text"
-            label={question.cancelLabel ?? t('common.cancel')}
-            onPress={() => setAnswer(false)}
-          />
+          {question.cancelLabel !== null && (
+            <Button
+              variant="text"
+              label={question.cancelLabel ?? t('common.cancel')}
+              onPress={() => setAnswer(false)}
+            />
+          )}
           <Button
             variant={question.danger ? 'danger' : 'filled'}
             label={question.confirmLabel}

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { InvalidCategoryName, type Category } from '../model/category';
+import { checkCategoryName, type Category } from '../model/category';
 import { useFeedback } from './feedback';
 import { useNotebook } from './notebook';
 
@@ -41,14 +41,13 @@ export function useSaveCategory(
 ): UseMutationResult<string, Error, CategoryFields> {
   const { t } = useTranslation();
   const { store } = useNotebook();
-  const chipNames = [t('notes.all'), t('common.uncategorised')].map(name =>
-    name.toLowerCase(),
-  );
   return useMutation({
     mutationFn: async fields => {
       // The store knows the two fixed chips only by their English names.
-      if (chipNames.includes(fields.name.trim().toLowerCase()))
-        throw new InvalidCategoryName('taken');
+      checkCategoryName(fields.name, [
+        t('notes.all'),
+        t('common.uncategorised'),
+      ]);
       if (id === undefined) return (await store.categories.add(fields)).id;
       await store.categories.update(id, fields);
       return id;
