@@ -2,6 +2,7 @@ import type { Point } from '../note';
 import { smoothCurves } from './curves';
 import { pathData, type InkPath } from './path';
 import { paintOf, type Pen } from './pens';
+import type { Size } from './viewport';
 
 const PIECE = 256;
 
@@ -20,6 +21,14 @@ export class LiveLine {
   extend(point: Point): void {
     this.points.push(point);
     this.tip = point;
+  }
+
+  marks({ width, height }: Size): boolean {
+    const reach = paintOf(this.pen).width / 2;
+    return this.points.some(
+      ([x, y]) =>
+        x > -reach && y > -reach && x < width + reach && y < height + reach,
+    );
   }
 
   paths(): InkPath[] {

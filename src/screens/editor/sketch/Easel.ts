@@ -155,7 +155,7 @@ export class Easel {
     const { stroke } = this;
     this.stroke = null;
     this.showLine();
-    if (!stroke) return true;
+    if (!stroke?.line.marks(stroke.scene.page)) return true;
     const { line, scene } = stroke;
     const body = withStrokes(
       this.draft.state.getState().body,
