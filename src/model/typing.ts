@@ -45,6 +45,11 @@ export function fitTyping(
   };
 }
 
+/** Erasing is an undo step of its own, so that it can never swallow the typing just before it. */
+export function keystrokeKind(before: string, after: string): 'type' | 'erase' {
+  return after.length < before.length ? 'erase' : 'type';
+}
+
 export function onOneLine(text: string): string {
   return text.split(LINE_BREAK).join(' ');
 }
