@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { shareText } from '../export/text';
+import { hasContent } from '../model/content';
+import { useFeedback } from './feedback';
+import { useNotebook } from './notebook';
+
+/** Shares a text note or checklist as the user last left it, so it works on a full disk too. */
+export function useShare(): { shareNote: (id: string) => Promise<boolean> } {
+  const { t } = useTranslation();
+  const { drafts, services } = useNotebook();
+  const { attempt, toast } = useFeedback();
+  return {
+    shareNote: id =>
+      attempt(async () => {
+        const note = await drafts.read(id);
+        if (!note) return toast(t('editor.missing'));
+        const { title, body } = note;
+        if (
+          (body.type !== 'text' && body.type !== 'checklist') ||
+          !hasContent(note)
+        ) {
+          return toast(t('tools.nothingToShare'));
+        }
+        await services.shareSheet.offer({
+          subject: title,
+          text: shareText({ title, body }),
+        });
+      }),
+  };
+}
