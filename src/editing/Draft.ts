@@ -1,6 +1,7 @@
 import type { MutexInterface } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Body, Note, NoteContent, NoteType } from '../model/note';
+import { keystrokeKind } from '../model/typing';
 import type { Clock } from '../ports/clock';
 import { StorageFull } from '../store/errors';
 import type { Notes } from '../store/NoteStore';
@@ -87,7 +88,7 @@ export class Draft<B extends Body = Body> {
     if (UNDO[before.body.type].title) {
       this.history.record(
         { title: before.title },
-        'title',
+        `${keystrokeKind(before.title, title)} title`,
         this.around.clock.now(),
       );
     }

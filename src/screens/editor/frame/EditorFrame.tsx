@@ -17,7 +17,7 @@ import { TitleField } from './TitleField';
 
 interface Props {
   draft: Draft;
-  /** For a body that takes the whole screen, and clears the home bar itself. */
+  /** For a body that wants the whole screen. */
   titleInHeader?: boolean;
   /** The body draws `NoteHeading` itself, so that it scrolls out of the keyboard's way. */
   headingInBody?: boolean;
@@ -47,7 +47,7 @@ export function EditorFrame({
   };
   return (
     <View style={styles.fill}>
-      <Screen bottomInset={!footer && !titleInHeader} wide={titleInHeader}>
+      <Screen bottomInset={!footer} wide={titleInHeader}>
         <Header
           onBack={() => navigation.goBack()}
           title={titleInHeader && <TitleField draft={draft} inHeader />}

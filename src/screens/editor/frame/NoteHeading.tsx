@@ -10,20 +10,17 @@ import type { Draft } from '../../../editing/Draft';
 import { spacing } from '../../../theme';
 import { CategorySheet } from '../../categories/CategorySheet';
 import { MARGIN } from './measures';
-import { TitleField } from './TitleField';
+import { TitleField, type TitleProps } from './TitleField';
 
 interface Props {
   draft: Draft;
 }
 
-export function NoteHeading({
-  draft,
-  onNext,
-}: Props & { onNext?: () => void }): ReactElement {
+export function NoteHeading(props: Omit<TitleProps, 'inHeader'>): ReactElement {
   return (
     <View>
-      <TitleField draft={draft} onNext={onNext} />
-      <NoteDetails draft={draft} />
+      <TitleField {...props} />
+      <NoteDetails draft={props.draft} />
     </View>
   );
 }

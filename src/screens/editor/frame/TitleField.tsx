@@ -9,9 +9,11 @@ import { spacing } from '../../../theme';
 import { MARGIN } from './measures';
 import { useLimit } from './useLimit';
 
-interface Props {
+export interface TitleProps {
   draft: Draft;
   inHeader?: boolean;
+  autoFocus?: boolean;
+  onFocus?: () => void;
   /** Where Enter leads. */
   onNext?: () => void;
 }
@@ -20,7 +22,8 @@ export function TitleField({
   draft,
   inHeader = false,
   onNext,
-}: Props): ReactElement {
+  ...focus
+}: TitleProps): ReactElement {
   const { t } = useTranslation();
   const fit = useLimit('title');
   const title = useStore(draft.state, state => state.title);
@@ -31,6 +34,7 @@ export function TitleField({
       label={t('editor.title')}
       placeholder={t('editor.title')}
       value={title}
+      {...focus}
       multiline={!inHeader}
       scrollEnabled={inHeader}
       maxFontSizeMultiplier={1.5}
