@@ -26,5 +26,5 @@ export function outline(waveform: readonly number[], count: number): number[] {
   if (waveform.length === 0) return resample([UNMEASURED_LEVEL], count);
   const bars = resample(waveform, count);
   const gain = Math.min(100 / Math.max(...bars), LOUDEST_GAIN);
-  return bars.map(level => level * gain);
+  return bars.map(level => Math.round(level * gain));
 }

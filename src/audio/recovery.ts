@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 import type { Drafts } from '../editing/drafts';
 import { isBlank, newNote } from '../model/content';
+import { newId } from '../model/id';
 import type { Clip } from '../model/note';
 import { AUDIO_FOLDER, clipPath } from '../model/paths';
 import type { AudioDevices } from '../ports/audio';
 import type { Clock } from '../ports/clock';
 import type { PrivateFiles } from '../ports/files';
 import type { NoteStore, Take } from '../store/NoteStore';
-import { newId } from '../model/id';
 import type { Notices } from './notices';
 import type { ClipVault } from './vault';
 

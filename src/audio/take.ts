@@ -1,4 +1,5 @@
 import type { Draft } from '../editing/Draft';
+import type { Drafts } from '../editing/drafts';
 import { newId } from '../model/id';
 import type { AudioBody } from '../model/note';
 import { clipPath } from '../model/paths';
@@ -12,6 +13,7 @@ export type AudioDraft = Draft<AudioBody>;
 export interface TakeNeeds {
   readonly devices: AudioDevices;
   readonly clips: Clips;
+  readonly drafts: Drafts;
   readonly vault: ClipVault;
 }
 
@@ -57,11 +59,24 @@ export class LiveTake {
     const clip = { file, durationMs, waveform: this.meter.waveform() };
     const replaced = draft.state.getState().body.clip;
     draft.edit(body => ({ ...body, clip }));
-    if (!(await draft.flush())) return;
 
-    // The save discards a stored clip. These never were: the ledger spares whichever the note holds.
-    const spare = new Set([this.file, file, replaced?.file ?? file]);
-    await Promise.allSettled([...spare].map(name => clips.discard(name)));
+    // A save discards only the stored clip. Of these, the ledger spares the one that the note holds.
+    const loose = [...new Set([this.file, file, replaced?.file ?? file])];
+    const tidy = () =>
+      Promise.allSettled(loose.map(name => clips.discard(name)));
+    if (await draft.flush()) await tidy();
+    else void this.savedOrDeleted().then(tidy);
+  }
+
+  private savedOrDeleted(): Promise<void> {
+    const { draft } = this;
+    return new Promise(resolve => {
+      const stop = this.needs.drafts.failure.subscribe(() => {
+        if (draft.state.getState().failure && !draft.isClosed) return;
+        stop();
+        resolve();
+      });
+    });
   }
 
   private async releaseDevices(): Promise<void> {

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IDLE } from '../../../audio/recording';
 import type { AudioDraft } from '../../../audio/take';
@@ -9,6 +9,7 @@ import { useFeedback } from '../../../context/feedback';
 import { useNotebook } from '../../../context/notebook';
 import { spacing } from '../../../theme';
 import { EditorFrame } from '../frame/EditorFrame';
+import { NoteHeading } from '../frame/NoteHeading';
 import { PlayerView } from './PlayerView';
 import { RecorderView } from './RecorderView';
 
@@ -20,8 +21,17 @@ export function AudioEditor({ draft }: Props): ReactElement {
   const { recording } = useNotebook().audio;
   useEffect(() => () => void recording.leave(draft.id), [recording, draft]);
   return (
-    <EditorFrame draft={draft}>
-      <AudioContent draft={draft} />
+    <EditorFrame draft={draft} headingInBody>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.heading}>
+          <NoteHeading draft={draft} />
+        </View>
+        <AudioContent draft={draft} />
+      </ScrollView>
     </EditorFrame>
   );
 }
@@ -46,11 +56,7 @@ function AudioContent({ draft }: Props): ReactElement {
   }
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      alwaysBounceVertical={false}
-      contentContainerStyle={styles.content}
-    >
+    <>
       {state.refusal && (
         <Banner
           message={t(`audio.refusal.${state.refusal}`)}
@@ -73,10 +79,11 @@ function AudioContent({ draft }: Props): ReactElement {
       ) : (
         <RecorderView state={state} onRecord={record} />
       )}
-    </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingTop: spacing.md },
+  content: { flexGrow: 1 },
+  heading: { marginBottom: spacing.md },
 });
