@@ -51,3 +51,8 @@ body {
 [data-testid='checklist'] [data-testid^='drag-handle'] * {
   touch-action: none !important;
 }
+
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}

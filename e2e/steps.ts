@@ -52,6 +52,15 @@ export async function selectNote(page: Page, title: string): Promise<void> {
 }
 
 export async function expectAccessible(page: Page): Promise<void> {
+  // Contrast is only right once every fade has ended.
+  await page.evaluate(() =>
+    Promise.allSettled(
+      document
+        .getAnimations()
+        .filter(({ effect }) => effect?.getTiming().iterations === 1)
+        .map(({ finished }) => finished),
+    ),
+  );
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();

@@ -1,10 +1,14 @@
+import { audioSection } from './audio';
 import { clockSection } from './clock';
+import { notebookSection } from './notebook';
 import { notificationsSection } from './notifications';
 import { phoneSection } from './phone';
 import type { PanelSection } from './types';
 
 export const sections: readonly PanelSection[] = [
+  notebookSection,
   phoneSection,
   clockSection,
+  audioSection,
   notificationsSection,
 ];
