@@ -1,0 +1,55 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { openStore } from '../src/store/open';
+import { createFakeClock } from './fakes/clock';
+import { createNodeSealer } from './fakes/sealer';
+import { createNodeSql } from './fakes/sql';
+
+export function makeFolder() {
+  return mkdtempSync(join(tmpdir(), 'privacy-notes-'));
+}
+
+export function removeFolder(folder: string) {
+  rmSync(folder, { recursive: true, force: true });
+}
+
+/** The real store on real files, with no app around it. */
+export async function openTestStore(folder = makeFolder()) {
+  const parts = {
+    sql: createNodeSql(folder),
+    clock: createFakeClock(),
+    sealer: createNodeSealer(),
+  };
+  const store = await openStore(parts);
+  return {
+    ...parts,
+    store,
+    folder,
+    /** Every file's bytes, one character each. */
+    bytes: () =>
+      readdirSync(folder)
+        .map(name => readFileSync(join(folder, name), 'latin1'))
+        .join('\n'),
+    /** Runs SQL on a connection of its own. */
+    async inspect(sql: string, params = []) {
+      const database = await parts.sql.open('notes.db');
+      return database.query(sql, params).finally(database.close);
+    },
+    async dispose() {
+      await parts.sql.kill();
+      removeFolder(folder);
+    },
+  };
+}
+
+export async function allPages(store, query) {
+  const notes = [];
+  let next = null;
+  do {
+    const page = await store.listing.page(query, next);
+    notes.push(...page.notes);
+    next = page.next;
+  } while (next);
+  return notes;
+}

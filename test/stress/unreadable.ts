@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { Random } from '../../dev/notebook/random';
+import { DatabaseDamaged, DatabaseTooNew } from '../../src/store/errors';
+import { makeFolder, openTestStore, removeFolder } from '../store';
+import { Model, snapshotOf } from './model';
+import { nextWrite } from './writes';
+
+const PAGE = 4096;
+const VERSION_OFFSET = 60;
+
+const HARMS = [
+  [
+    DatabaseTooNew,
+    (file, random) => withVersion(file, random.between(100, 9999)),
+  ],
+  [DatabaseDamaged, file => withVersion(file, 0)],
+  [DatabaseDamaged, (file, random) => file.fill(random.between(0, 255), 0, 16)],
+  [
+    DatabaseDamaged,
+    (file, random) => file.fill(random.between(14, 255), 100, PAGE),
+  ],
+  [
+    DatabaseDamaged,
+    (file, random) => file.subarray(0, random.between(2, file.length - PAGE)),
+  ],
+  [
+    DatabaseDamaged,
+    (file, random) => file.fill(0, PAGE * random.between(1, 3)),
+  ],
+];
+
+/** A damaged database, or one from a newer version, is named as such and left byte for byte as it was. */
+export async function checkUnreadableFiles(seed: number, files: number) {
+  const random = new Random(seed);
+  const source = await openTestStore();
+  const model = new Model();
+  for (let step = 0; step < 100; step++)
+    await nextWrite(model, random, 40).run(source);
+  await source.inspect('PRAGMA wal_checkpoint(TRUNCATE)');
+  const sound = readFileSync(join(source.folder, 'notes.db'));
+  await source.dispose();
+
+  for (let index = 0; index < files; index++) {
+    const [expected, harm] = HARMS[index % HARMS.length];
+    const harmed = harm(Buffer.from(sound), random);
+    const folder = makeFolder();
+    writeFileSync(join(folder, 'notes.db'), harmed);
+    await assert.rejects(async () => {
+      const { store } = await openTestStore(folder);
+      await snapshotOf(store).finally(store.close);
+    }, expected);
+    assert.ok(
+      readFileSync(join(folder, 'notes.db')).equals(harmed),
+      'The file was changed',
+    );
+    removeFolder(folder);
+  }
+  return { files };
+}
+
+function withVersion(file: Buffer, version: number) {
+  file.writeUInt32BE(version, VERSION_OFFSET);
+  return file;
+}
