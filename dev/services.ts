@@ -9,6 +9,7 @@ import { folders } from './standins/folders';
 import { lifecycle } from './standins/lifecycle';
 import { BrowserMomentPicker } from './standins/MomentPicker';
 import { browserScreenEdges } from './standins/screenEdges';
+import { shareSheet } from './standins/shareSheet';
 import { sql } from './standins/sql';
 import { systemSettings } from './standins/systemSettings';
 
@@ -22,6 +23,7 @@ export const services: Services = {
   lifecycle,
   MomentPicker: BrowserMomentPicker,
   screenEdges: browserScreenEdges(),
+  shareSheet,
   sql,
   systemSettings,
 };

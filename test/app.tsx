@@ -5,13 +5,16 @@ import { newNote } from '../src/model/content';
 import { createPhone } from './phone';
 
 /** Runs `action`, then lets the database calls that it started finish. */
-export function settle(action = () => {}) {
-  return act(async () => {
-    await action();
-    for (let turn = 0; turn < 100; turn++) await setImmediate();
-    // TanStack Query tells its observers on a timer.
-    await new Promise(resolve => setTimeout(resolve));
-  });
+export async function settle(action = () => {}) {
+  await act(async () => action());
+  // Each round's render can start the queries of the next.
+  for (let round = 0; round < 4; round++) {
+    await act(async () => {
+      for (let turn = 0; turn < 50; turn++) await setImmediate();
+      // TanStack Query tells its observers on a timer.
+      await new Promise(resolve => setTimeout(resolve));
+    });
+  }
 }
 
 /** Stores notes given as a title, a body and any other fields. */

@@ -12,6 +12,7 @@ import { createFakeFolders } from './fakes/folders';
 import { createFakeLifecycle } from './fakes/lifecycle';
 import { FakeMomentPicker } from './fakes/MomentPicker';
 import { fakeScreenEdges } from './fakes/screenEdges';
+import { createFakeShareSheet } from './fakes/shareSheet';
 import { createNodeSql } from './fakes/sql';
 import { createFakeSystemSettings } from './fakes/systemSettings';
 
@@ -35,6 +36,7 @@ export function createPhone() {
     files,
     folders: createFakeFolders(folder),
     MomentPicker: FakeMomentPicker,
+    shareSheet: createFakeShareSheet(),
     systemSettings: createFakeSystemSettings(),
   };
 

@@ -7,6 +7,7 @@ import type { Folders } from './folders';
 import type { Lifecycle } from './lifecycle';
 import type { MomentPicker } from './momentPicker';
 import type { ScreenEdges } from './screenEdges';
+import type { ShareSheet } from './shareSheet';
 import type { Sql } from './sql';
 import type { SystemSettings } from './systemSettings';
 
@@ -21,6 +22,7 @@ export interface Services {
   readonly lifecycle: Lifecycle;
   readonly MomentPicker: MomentPicker;
   readonly screenEdges: ScreenEdges;
+  readonly shareSheet: ShareSheet;
   readonly sql: Sql;
   readonly systemSettings: SystemSettings;
 }

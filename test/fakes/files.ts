@@ -1,14 +1,20 @@
-import { constants, mkdirSync } from 'node:fs';
-import fs from 'node:fs/promises';
+import fs from 'node:fs';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { AUDIO_FOLDER, TEMP_FOLDER } from '../../src/model/paths';
 import type { PrivateFiles } from '../../src/ports/files';
+
+/** Answers after exactly one turn of the event loop, so that tests can count on the order. */
+async function nextTurn<T>(work: () => T): Promise<T> {
+  await setImmediate();
+  return work();
+}
 
 /** The private folder on a real directory. Lower `room` to fill the disk. */
 export function createNodeFiles(root: string): PrivateFiles & { room: number } {
   const at = (path: string) => join(root, path);
   for (const folder of [AUDIO_FOLDER, TEMP_FOLDER]) {
-    mkdirSync(at(folder), { recursive: true });
+    fs.mkdirSync(at(folder), { recursive: true });
   }
 
   function take(bytes: number) {
@@ -18,38 +24,38 @@ export function createNodeFiles(root: string): PrivateFiles & { room: number } {
 
   const files: PrivateFiles & { room: number } = {
     room: Number.MAX_SAFE_INTEGER,
-    list: folder => fs.readdir(at(folder)),
+    list: folder => nextTurn(() => [...fs.readdirSync(at(folder))]),
     size: path =>
-      fs.stat(at(path)).then(
-        stats => stats.size,
-        () => null,
+      nextTurn(
+        () => fs.statSync(at(path), { throwIfNoEntry: false })?.size ?? null,
       ),
-    async read(path, offset, length) {
-      const handle = await fs.open(at(path));
-      try {
+    read: (path, offset, length) =>
+      nextTurn(() => {
         const bytes = new Uint8Array(length);
-        const { bytesRead } = await handle.read(bytes, 0, length, offset);
+        const handle = fs.openSync(at(path), 'r');
+        const count = fs.readSync(handle, bytes, 0, length, offset);
+        fs.closeSync(handle);
         // Android would pad the rest with zeros.
-        if (bytesRead < length) throw new Error('Read past the end of a file');
+        if (count < length) throw new Error('Read past the end of a file');
         return bytes;
-      } finally {
-        await handle.close();
-      }
-    },
-    async append(path, bytes) {
-      take(bytes.length);
-      await fs.appendFile(at(path), bytes);
-    },
-    async copy(from, to) {
-      take((await fs.stat(at(from))).size);
-      await fs.copyFile(at(from), at(to), constants.COPYFILE_EXCL);
-    },
-    async move(from, to) {
-      await fs.link(at(from), at(to));
-      await fs.unlink(at(from));
-    },
-    remove: path => fs.rm(at(path), { force: true }),
-    freeBytes: () => Promise.resolve(files.room),
+      }),
+    append: (path, bytes) =>
+      nextTurn(() => {
+        take(bytes.length);
+        fs.appendFileSync(at(path), bytes);
+      }),
+    copy: (from, to) =>
+      nextTurn(() => {
+        take(fs.statSync(at(from)).size);
+        fs.copyFileSync(at(from), at(to), fs.constants.COPYFILE_EXCL);
+      }),
+    move: (from, to) =>
+      nextTurn(() => {
+        fs.linkSync(at(from), at(to));
+        fs.unlinkSync(at(from));
+      }),
+    remove: path => nextTurn(() => fs.rmSync(at(path), { force: true })),
+    freeBytes: () => nextTurn(() => files.room),
   };
   return files;
 }
