@@ -1,32 +1,33 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use } from 'react';
+import { newId } from '../model/id';
 import type { StackRoutes } from './types';
+
+type EditorParams = StackRoutes['Editor'];
 
 /**
  * Opens a note from outside the flow of screens, as a notification or a link
  * does. Whatever else is above the tabs closes, which saves it. Null shows the list.
  */
-export function useOpenEditor(): (
-  editor: StackRoutes['Editor'] | null,
-) => void {
-  const navigation = useNavigation();
+export function useOpenEditor(): (editor: EditorParams | null) => void {
+  const container = use(NavigationContainerRefContext);
+  if (!container) throw new Error('NavigationContainer is missing');
   return params => {
     if (!params) {
-      navigation.navigate('Tabs', { screen: 'Notes' }, { pop: true });
+      container.navigate('Tabs', { screen: 'Notes' }, { pop: true });
       return;
     }
-    navigation.dispatch(state => {
-      const alreadyOpen = state.routes.find(
-        route =>
-          route.name === 'Editor' &&
-          (route.params as StackRoutes['Editor']).noteId === params.noteId,
-      );
-      return CommonActions.reset({
-        index: 1,
-        routes: [
-          ...state.routes.slice(0, 1),
-          alreadyOpen ?? { name: 'Editor', params },
-        ],
-      } as Parameters<typeof CommonActions.reset>[0]);
+    const state = container.getRootState();
+    if (!state) return;
+    const editor = state.routes.find(
+      route =>
+        route.name === 'Editor' &&
+        (route.params as EditorParams).noteId === params.noteId,
+    ) ?? { key: newId(), name: 'Editor', params };
+    container.resetRoot({
+      ...state,
+      index: 1,
+      routes: [...state.routes.slice(0, 1), editor],
     });
   };
 }

@@ -1,0 +1,50 @@
+import * as notifee from '@notifee/react-native';
+import * as pickers from '@react-native-community/datetimepicker';
+import * as picker from '@react-native-documents/picker';
+import * as keepAwake from '@sayem314/react-native-keep-awake';
+import { AppState, BackHandler, Platform, Share } from 'react-native';
+import blobUtil from 'react-native-blob-util';
+import * as fileAccess from 'react-native-file-access';
+import { createSound } from 'react-native-nitro-sound';
+import { NitroSQLite } from 'react-native-nitro-sqlite';
+import permissions from 'react-native-permissions';
+import { systemClock } from '../ports/clock';
+import type { Services } from '../ports/services';
+import { createAlarms } from './alarms';
+import { phoneAudio } from './audio';
+import { createBackButton } from './backButton';
+import { createFiles, privateFolder } from './files';
+import { createFolders } from './folders';
+import { createLifecycle } from './lifecycle';
+import { createMomentPicker } from './momentPicker';
+import { phoneScreenEdges } from './screenEdges';
+import { phoneShareSheet } from './shareSheet';
+import session from './specs/NativeAudioSession';
+import edges from './specs/NativeScreenEdgesAndroid';
+import { createPhoneSql } from './sql';
+import { phoneSystemSettings } from './systemSettings';
+
+const os = Platform.OS;
+const root = privateFolder(blobUtil);
+
+export const services: Services = {
+  alarms: createAlarms(notifee, os),
+  audio: phoneAudio({
+    sound: createSound(),
+    session,
+    permissions,
+    keepAwake,
+    os,
+    root,
+  }),
+  backButton: createBackButton(BackHandler),
+  clock: systemClock,
+  files: createFiles({ blobUtil, fileAccess, os }),
+  folders: createFolders({ picker, fileAccess, root }),
+  lifecycle: createLifecycle(AppState),
+  MomentPicker: createMomentPicker(pickers, os),
+  screenEdges: phoneScreenEdges(edges),
+  shareSheet: phoneShareSheet(Share),
+  sql: createPhoneSql(NitroSQLite, root),
+  systemSettings: phoneSystemSettings(permissions),
+};
