@@ -1,18 +1,20 @@
+import { writeLines } from '../model/checklistLines';
 import { isBlank } from '../model/content';
 import type { ChecklistBody, NoteContent, TextBody } from '../model/note';
+import { onOneLine } from '../model/typing';
 
 type Written = NoteContent<TextBody | ChecklistBody>;
 
 /** The contents of a .txt export. A checklist's title is only in its file's name. */
 export function fileText({ title, body }: Written): string {
   return body.type === 'text'
-    ? `${oneLine(title)}\n\n${bodyText(body)}`
+    ? `${onOneLine(title)}\n\n${bodyText(body)}`
     : bodyText(body);
 }
 
 /** A message has no file name, so any title leads it. */
 export function shareText({ title, body }: Written): string {
-  return [oneLine(title), bodyText(body).trimEnd()]
+  return [onOneLine(title), bodyText(body).trimEnd()]
     .filter(part => !isBlank(part))
     .join('\n\n');
 }
@@ -21,14 +23,9 @@ function bodyText(body: Written['body']): string {
   switch (body.type) {
     case 'text':
       return body.text.replace(/\r\n?/g, '\n');
-    case 'checklist':
-      return body.items
-        .filter(item => !isBlank(item.text))
-        .map(item => `[${item.checked ? 'x' : ' '}] ${oneLine(item.text)}\n`)
-        .join('');
+    case 'checklist': {
+      const lines = writeLines(body.items.filter(item => !isBlank(item.text)));
+      return lines && `${lines}\n`;
+    }
   }
-}
-
-function oneLine(text: string): string {
-  return text.replace(/[\r\n]+/g, ' ');
 }

@@ -1,0 +1,107 @@
+import { createFiles } from '../../src/phone/files';
+import { createFolders } from '../../src/phone/folders';
+import { createLifecycle } from '../../src/phone/lifecycle';
+import { createFileLibraries, ROOT } from '../../test/fakes/fileLibraries';
+
+describe.each(['android', 'ios'])('on %s', os => {
+  test('private files keep their bytes through appends, a copy and a move', async () => {
+    const files = createFiles(createFileLibraries(os));
+    await files.append('tmp/a', Uint8Array.of(9, 0, 255, 9).subarray(1, 3));
+    await files.append('tmp/a', Uint8Array.of(7));
+    await files.copy('tmp/a', 'tmp/b');
+    await files.move('tmp/b', 'audio/c');
+    expect(await files.list('audio')).toEqual(['c']);
+    expect([await files.size('audio/c'), await files.size('tmp/b')]).toEqual([
+      3,
+      null,
+    ]);
+    expect([...(await files.read('audio/c', 1, 2))]).toEqual([255, 7]);
+    expect(await files.freeBytes()).toBe(5000);
+  });
+
+  test('removing fails only if the file stays', async () => {
+    const libraries = createFileLibraries(os);
+    const files = createFiles(libraries);
+    await expect(files.remove('tmp/a')).resolves.toBeUndefined();
+    await files.append('tmp/a', Uint8Array.of(1));
+    jest
+      .spyOn(libraries.blobUtil.fs, 'unlink')
+      .mockRejectedValueOnce(new Error('busy'));
+    await expect(files.remove('tmp/a')).rejects.toThrow('busy');
+    await files.remove('tmp/a');
+    expect(await files.list('tmp')).toEqual([]);
+  });
+
+  test('every launch sets the backup flag, where there is one', async () => {
+    const libraries = createFileLibraries(os);
+    await createFiles(libraries).list('tmp');
+    await createFiles(libraries).list('tmp');
+    expect(libraries.excluded).toEqual(os === 'ios' ? [ROOT, ROOT] : []);
+  });
+
+  test('a folder that could not be made at launch is made later', async () => {
+    const libraries = createFileLibraries(os);
+    jest
+      .spyOn(libraries.blobUtil.fs, 'mkdir')
+      .mockRejectedValueOnce(new Error('ENOSPC'));
+    expect(await createFiles(libraries).list('audio')).toEqual([]);
+  });
+
+  test.each(['Plain.txt', '100%.txt', '50%25 a%2Fb #1 + é 会.txt'])(
+    '%s is written, copied and removed under its own name',
+    async name => {
+      const libraries = createFileLibraries(os);
+      await createFiles(libraries).append('audio/a.m4a', Buffer.from('clip'));
+      const folder = await createFolders({ ...libraries, root: ROOT }).choose();
+
+      await folder.writeText(name, 'héllo');
+      await folder.writeCopy(`copy ${name}`, 'audio/a.m4a');
+      expect(libraries.chosenFiles()).toEqual({
+        [name]: 'héllo',
+        [`copy ${name}`]: 'clip',
+      });
+
+      await folder.remove(name);
+      await folder.remove(name);
+      expect((await folder.list()).map(each => each.normalize())).toEqual([
+        `copy ${name}`,
+      ]);
+      await folder.release();
+      expect(libraries.grants.size).toBe(0);
+    },
+  );
+
+  test('a cancel or a refusal gives no folder, and any other failure is passed on', async () => {
+    const libraries = createFileLibraries(os);
+    const folders = createFolders({ ...libraries, root: ROOT });
+    jest
+      .spyOn(libraries.picker, 'pickDirectory')
+      .mockRejectedValueOnce({ code: 'OPERATION_CANCELED' })
+      .mockResolvedValueOnce({
+        uri: 'file:///Shared/',
+        error: 'sourceAccessError',
+      })
+      .mockRejectedValueOnce({ code: 'NULL_PRESENTER' });
+    expect(await folders.choose()).toBeNull();
+    expect(await folders.choose()).toBeNull();
+    await expect(folders.choose()).rejects.toEqual({ code: 'NULL_PRESENTER' });
+  });
+});
+
+test('only leaving the screen and coming back count as changes of presence', () => {
+  const listeners = new Set();
+  const emit = state => listeners.forEach(listener => listener(state));
+  const seen = [];
+  const stop = createLifecycle({
+    currentState: 'active',
+    addEventListener(_event, listener) {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+  }).subscribe(presence => seen.push(presence));
+
+  ['inactive', 'active', 'inactive', 'background', 'active'].forEach(emit);
+  stop();
+  emit('background');
+  expect(seen).toEqual(['background', 'foreground']);
+});
