@@ -56,3 +56,15 @@ body {
 textarea {
   field-sizing: content;
 }
+
+body[data-background]::after {
+  content: 'Privacy Notes is in the background';
+  position: fixed;
+  inset: 0;
+  z-index: 99999;
+  display: grid;
+  place-content: center;
+  background: color-mix(in srgb, var(--background) 88%, transparent);
+  font-weight: 500;
+  pointer-events: none;
+}

@@ -12,7 +12,10 @@ function currentPresence(): Presence {
 
 const presence = createStore(currentPresence);
 const refresh = () => presence.setState(currentPresence());
-inBackground.subscribe(refresh);
+inBackground.subscribe(({ on }) => {
+  document.body.toggleAttribute('data-background', on);
+  refresh();
+});
 document.addEventListener('visibilitychange', refresh);
 
 export const lifecycle: Lifecycle = {
