@@ -1,18 +1,10 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { openStore } from '../src/store/open';
 import { createFakeClock } from './fakes/clock';
 import { createNodeSealer } from './fakes/sealer';
 import { createNodeSql } from './fakes/sql';
-
-export function makeFolder() {
-  return mkdtempSync(join(tmpdir(), 'privacy-notes-'));
-}
-
-export function removeFolder(folder: string) {
-  rmSync(folder, { recursive: true, force: true });
-}
+import { makeFolder, removeFolder } from './folder';
 
 /** The real store on real files, with no app around it. */
 export async function openTestStore(folder = makeFolder()) {

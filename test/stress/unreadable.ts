@@ -3,7 +3,8 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Random } from '../../dev/notebook/random';
 import { DatabaseDamaged, DatabaseTooNew } from '../../src/store/errors';
-import { makeFolder, openTestStore, removeFolder } from '../store';
+import { makeFolder, removeFolder } from '../folder';
+import { openTestStore } from '../store';
 import { Model, snapshotOf } from './model';
 import { nextWrite } from './writes';
 
