@@ -49,7 +49,11 @@ export async function reconcile(
       hideAll || note.locked ? untitled : displayTitle(i18n.t, note);
     sources.set(note.id, { noteId: note.id, title, reminder: note.reminder });
   }
-  const planned = planAlarms([...sources.values()], pending, clock.now());
+  // Android lists an alarm as pending for a moment after it has rung.
+  const unrung = pending.filter(
+    held => !shown.some(rung => isSame(rung, held)),
+  );
+  const planned = planAlarms([...sources.values()], unrung, clock.now());
 
   const mayStay = ({ id, noteId, title }: Alarm): boolean => {
     const source = sources.get(noteId);
