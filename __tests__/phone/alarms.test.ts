@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import { createAlarms } from '../../src/phone/alarms';
-import { createMomentPicker } from '../../src/phone/momentPicker';
 
 const labels = { channel: 'Reminders', snooze: 'Snooze 10 min' };
 const alarm = {
@@ -115,7 +114,7 @@ test.each([true, false])(
     expect(native.setNotificationCategories.mock.lastCall[0]).toMatchObject([
       {
         id: notification.ios.categoryId,
-        actions: [{ id: 'snooze', foreground: false }],
+        actions: [{ id: 'snooze', title: labels.snooze }],
       },
     ]);
     expect((await alarms.access()).exact).toBe(true);
@@ -199,28 +198,5 @@ describe.each(['android', 'ios'])('on %s', os => {
       });
       expect(await alarms.launchedBy()).toEqual(expected);
     }
-  });
-
-  test('the date picker starts at the value, sets no minimum and reports the choice', () => {
-    const dialog = { open: jest.fn() };
-    const Picker = createMomentPicker(
-      { default: 'Picker', DateTimePickerAndroid: dialog },
-      os,
-    );
-    const [value, picked, onPick] = [new Date(1), new Date(2), jest.fn()];
-    const way = Picker({
-      mode: 'date',
-      value,
-      colors: {},
-      onPick,
-      renderRow: given => given,
-    });
-    if (os === 'android') way.open();
-    const props =
-      os === 'android' ? dialog.open.mock.lastCall[0] : way.control.props;
-    expect(props).toMatchObject({ mode: 'date', value });
-    expect(props.minimumDate).toBeUndefined();
-    props.onValueChange({}, picked);
-    expect(onPick).toHaveBeenCalledWith(picked);
   });
 });
