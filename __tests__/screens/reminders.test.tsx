@@ -48,6 +48,11 @@ async function ringAfter(hours) {
   return alarms.state.getState().shown.at(-1);
 }
 
+async function tap(alarm) {
+  await settle(() => alarms.press('tapped', alarm));
+  await settle();
+}
+
 beforeEach(() => {
   setTimeZone('UTC');
   phone = createPhone();
@@ -190,7 +195,7 @@ describe('a tap on a notification', () => {
     await press(/Alpha/);
     await fireEvent.changeText(screen.getByLabelText('Note text'), 'unsaved');
     const alarm = await ringAfter(1);
-    await settle(() => alarms.press('tapped', alarm));
+    await tap(alarm);
     expect(await screen.findByDisplayValue('Beta')).toBeOnTheScreen();
     expect((await store.notes.get(notes[0].id)).body.text).toBe('unsaved');
   });
@@ -199,7 +204,7 @@ describe('a tap on a notification', () => {
     await launchWith(note('Alpha'), note('Beta', 1));
     await openSheet('Alpha');
     const alarm = await ringAfter(1);
-    await settle(() => alarms.press('tapped', alarm));
+    await tap(alarm);
     expect(await screen.findByDisplayValue('Beta')).toBeOnTheScreen();
     expect(screen.queryByText('Repeat')).toBeNull();
   });
@@ -230,7 +235,7 @@ describe('a tap on a notification', () => {
     await press(/Alpha/);
     const alarm = await ringAfter(1);
     await settle(() => discard(store.notes, alarm.noteId));
-    await settle(() => alarms.press('tapped', alarm));
+    await tap(alarm);
     expect(await screen.findByText('Note no longer exists')).toBeOnTheScreen();
     await settle();
     expect(screen.getByLabelText('Search notes')).toBeOnTheScreen();

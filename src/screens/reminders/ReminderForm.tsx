@@ -13,7 +13,6 @@ import type { Reminder } from '../../model/reminder';
 import type { SetOutcome } from '../../reminders/reminders';
 import { earliestTime, firstChoice, quickChoices } from '../../reminders/times';
 import { spacing } from '../../theme';
-import { ChipRow } from './ChipRow';
 import { MomentRow } from './MomentRow';
 import { RepeatRow } from './RepeatRow';
 import { useNow } from './useNow';
@@ -72,7 +71,7 @@ export function ReminderForm({ noteId, current, onDone }: Props): ReactElement {
 
   return (
     <>
-      <ChipRow>
+      <View style={styles.chips}>
         {quickChoices(now).map(({ name, at }) => (
           <Chip
             key={name}
@@ -80,7 +79,7 @@ export function ReminderForm({ noteId, current, onDone }: Props): ReactElement {
             onPress={() => pick(at)}
           />
         ))}
-      </ChipRow>
+      </View>
       <MomentRow mode="date" at={choice.at} now={now} onChange={pick} />
       <MomentRow mode="time" at={choice.at} now={now} onChange={pick} />
       {last?.outcome === 'tooSoon' && (
@@ -144,6 +143,12 @@ export function ReminderForm({ noteId, current, onDone }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
   notice: { marginHorizontal: spacing.md, marginVertical: spacing.xs },
   buttons: {
     flexDirection: 'row',

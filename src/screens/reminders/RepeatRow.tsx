@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip';
+import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/Row';
 import { FREQUENCIES, type Frequency } from '../../model/repeat';
-import { ChipRow } from './ChipRow';
+import { sizes, spacing } from '../../theme';
 
 interface Props {
   frequency: Frequency | null;
@@ -25,17 +25,25 @@ export function RepeatRow({ frequency, onChange }: Props): ReactElement {
         onPress={() => setExpanded(!expanded)}
       />
       {expanded && (
-        <ChipRow role="radiogroup" aria-label={t('reminders.repeat')}>
+        <View role="radiogroup" aria-label={t('reminders.repeat')}>
           {[null, ...FREQUENCIES].map(option => (
-            <Chip
+            <Row
               key={option ?? 'never'}
               label={nameOf(option)}
               selected={option === frequency}
-              onPress={() => onChange(option)}
+              onPress={() => {
+                onChange(option);
+                setExpanded(false);
+              }}
+              style={styles.option}
             />
           ))}
-        </ChipRow>
+        </View>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  option: { minHeight: sizes.target, paddingStart: spacing.xl * 2 },
+});
