@@ -8,10 +8,6 @@ import type { Categories } from './NoteStore';
 import { isoOf } from './rows';
 import { statement } from './statements';
 
-interface CategoryRow extends Omit<Category, 'createdAt'> {
-  readonly created_at: number;
-}
-
 export function createCategories(
   connection: Connection,
   clock: Clock,
@@ -31,12 +27,12 @@ export function createCategories(
       connection.turn(async turn => {
         const id = newId();
         const name = await freeName(turn, typed, id);
-        const now = clock.now();
+        const now = isoOf(clock.now());
         await turn.commit(
           [statement(INSERT, id, name, color, now)],
           ['categories'],
         );
-        return { id, name, color, createdAt: isoOf(now) };
+        return { id, name, color, createdAt: now };
       }),
 
     update: (id, { name: typed, color }) =>
@@ -57,18 +53,13 @@ export function createCategories(
 }
 
 async function readCategories(reader: Reader): Promise<Category[]> {
-  const rows = await reader.query<CategoryRow>(
-    'SELECT id, name, color, created_at FROM categories ORDER BY name',
+  const rows = await reader.query<Category>(
+    'SELECT id, name, color, created_at AS createdAt FROM categories ORDER BY name',
   );
   return rows
     .map(row => ({ row, key: sortKeyOf(row.name) }))
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
-    .map(({ row: { id, name, color, created_at } }) => ({
-      id,
-      name,
-      color,
-      createdAt: isoOf(created_at),
-    }));
+    .map(({ row }) => row);
 }
 
 async function freeName(reader: Reader, typed: string, id: string) {

@@ -5,7 +5,7 @@ import { thumbnailOf } from '../model/sketch/thumbnail';
 import type { SqlStatement } from '../ports/sql';
 import { readPlain } from './bodies/plain';
 import type { Turn } from './Connection';
-import { type NoteRow, SELECT_NOTES } from './rows';
+import { type NoteRow, readHeads } from './rows';
 import { KEY_OF_ID, statement } from './statements';
 
 /** The search words and the thumbnail of a note. `body` is null for a locked one, which shows only its title. */
@@ -29,11 +29,11 @@ export function searchWordsOf(title: string, body: Body | null): string {
 /** Notes whose derived rows lag behind a save, each with its body unless it is locked. */
 export async function staleNotes(
   turn: Turn,
-): Promise<{ row: NoteRow; body: Body | null }[]> {
-  const rows = await turn.query<NoteRow>(`${SELECT_NOTES} WHERE stale`);
+): Promise<{ row: NoteRow; title: string; body: Body | null }[]> {
   const notes = [];
-  for (const row of rows) {
-    notes.push({ row, body: row.locked ? null : await readPlain(turn, row) });
+  for (const { row, head } of await readHeads(turn, 'stale')) {
+    const body = row.locked ? null : await readPlain(turn, row);
+    notes.push({ row, title: head.title, body });
   }
   return notes;
 }
@@ -41,8 +41,8 @@ export async function staleNotes(
 export async function settle(turn: Turn): Promise<void> {
   const stale = await staleNotes(turn);
   await turn.commit(
-    stale.flatMap(({ row, body }) => [
-      ...derivedRows(row.id, row.title, body),
+    stale.flatMap(({ row, title, body }) => [
+      ...derivedRows(row.id, title, body),
       statement('UPDATE notes SET stale = 0 WHERE k = ?', row.k),
     ]),
     stale.some(({ body }) => body?.type === 'sketch') ? ['notes'] : [],

@@ -6,22 +6,22 @@ import { ledgerChanges } from './clips';
 import type { Connection, Turn } from './Connection';
 import { derivedRows, settle } from './derived';
 import { commitErasure, eraseNotes } from './erase';
-import { NoteMissing } from './errors';
-import type { Filing, NoteEdit, Notes, Topic } from './NoteStore';
+import type { Filing, Notes, Topic } from './NoteStore';
 import {
   bodyColumns,
   clipFileOf,
   filingColumns,
-  headOf,
-  type NoteRow,
-  readRow,
+  isoOf,
+  readHeads,
+  existing,
   readRows,
   titleColumns,
   toJson,
 } from './rows';
+import { createSave } from './save';
 import { insertNote, LIST, updateNotes } from './statements';
 import { topicsOf } from './topics';
-import { dropVersion, keepVersion } from './versions';
+import { dropVersion } from './versions';
 
 export function createNotes(
   connection: Connection,
@@ -29,8 +29,9 @@ export function createNotes(
   clock: Clock,
 ): Notes {
   async function get(turn: Turn, id: string): Promise<Note | null> {
-    const row = await readRow(turn, id);
-    return row ? { ...headOf(row), body: await bodies.read(turn, row) } : null;
+    const [found] = await readHeads(turn, 'id = ?', id);
+    if (!found) return null;
+    return { ...found.head, body: await bodies.read(turn, found.row) };
   }
 
   function insert(note: Note): SqlStatement[] {
@@ -38,8 +39,8 @@ export function createNotes(
     return [
       insertNote({
         id,
-        created_at: Date.parse(note.createdAt),
-        updated_at: Date.parse(note.updatedAt),
+        created_at: isoOf(note.createdAt),
+        updated_at: isoOf(note.updatedAt),
         reminder: toJson(note.reminder),
         locked,
         ...titleColumns(title),
@@ -58,41 +59,14 @@ export function createNotes(
     await turn.commit(notes.flatMap(insert), topics);
   }
 
-  async function save(turn: Turn, edit: NoteEdit): Promise<void> {
-    const { id, before, after, keepPrevious } = edit;
-    const row = await existingRow(turn, id);
-    const changes = bodies.changes(row, before.body, after.body);
-    const renamed = before.title !== after.title;
-    if (changes.length === 0 && !renamed) return;
-
-    const now = clock.now();
-    const clipFile =
-      changes.length > 0 ? clipFileOf(after.body) : row.clip_file;
-    const columns = {
-      updated_at: now,
-      stale: true,
-      ...(renamed && titleColumns(after.title)),
-      ...(changes.length > 0 && bodyColumns(after.body, row.locked === 1)),
-    };
-    await turn.commit(
-      [
-        ...(keepPrevious ? keepVersion(row, before, now) : []),
-        updateNotes(columns, 'k = ?', row.k),
-        ...changes,
-        ...ledgerChanges(row.clip_file, clipFile),
-      ],
-      topicsOf([row], clipFile),
-    );
-  }
-
   async function setLocked(
     turn: Turn,
     id: string,
     locked: boolean,
     clip?: Clip,
   ) {
-    const row = await existingRow(turn, id);
-    if (Boolean(row.locked) === locked && !clip) return;
+    const { row, head } = existing((await readHeads(turn, 'id = ?', id))[0]);
+    if (head.locked === locked && !clip) return;
     const stored = await bodies.read(turn, row);
     const body = clip && stored.type === 'audio' ? { ...stored, clip } : stored;
     const columns = { locked, stale: false, ...bodyColumns(body, locked) };
@@ -101,7 +75,7 @@ export function createNotes(
       dropVersion(id),
       updateNotes(columns, 'k = ?', row.k),
       ...bodies.insert(id, body, locked),
-      ...derivedRows(id, row.title, locked ? null : body),
+      ...derivedRows(id, head.title, locked ? null : body),
       ...ledgerChanges(row.clip_file, clipFileOf(body)),
     ];
     const topics = topicsOf([row], clipFileOf(body));
@@ -111,8 +85,12 @@ export function createNotes(
 
   return {
     async heads(ids) {
-      const rows = await readRows(connection, ids);
-      const heads = new Map(rows.map(row => [row.id, headOf(row)]));
+      const found = await readHeads(
+        connection,
+        `id IN ${LIST}`,
+        JSON.stringify(ids),
+      );
+      const heads = new Map(found.map(({ head }) => [head.id, head]));
       return ids.flatMap(id => heads.get(id) ?? []);
     },
     async lockedIds() {
@@ -123,7 +101,7 @@ export function createNotes(
     },
     get: id => connection.turn(turn => get(turn, id)),
     add: notes => connection.turn(turn => add(turn, notes)),
-    save: edit => connection.turn(turn => save(turn, edit)),
+    save: createSave(connection, bodies, clock),
     file: (ids, filing) => connection.turn(turn => file(turn, ids, filing)),
     remove: ids =>
       connection.turn(async turn =>
@@ -144,10 +122,4 @@ async function file(turn: Turn, ids: readonly string[], filing: Filing) {
     [updateNotes(columns, `k IN ${LIST}`, keys)],
     [...topicsOf(rows), 'categories'],
   );
-}
-
-async function existingRow(turn: Turn, id: string): Promise<NoteRow> {
-  const row = await readRow(turn, id);
-  if (!row) throw new NoteMissing('The note no longer exists');
-  return row;
 }

@@ -1,35 +1,48 @@
 import { sortKeyOf } from '../model/fold';
 import type { Body, NoteHead, NoteType } from '../model/note';
 import { previewOf } from '../model/preview';
-import type { Reminder } from '../model/reminder';
 import { cleanText } from '../model/text';
+import type { SqlValue } from '../ports/sql';
 import type { Reader } from './Connection';
+import { NoteMissing } from './errors';
 import type { Filing } from './NoteStore';
 import { type Columns, LIST } from './statements';
 
-export interface HeadRow {
+/** What a write needs to know about a note. */
+export interface NoteRow {
   readonly k: number;
   readonly id: string;
   readonly type: NoteType;
-  readonly title: string;
-  readonly category_id: string | null;
-  readonly created_at: number;
-  readonly updated_at: number;
   readonly reminder: string | null;
-  readonly pinned: number;
-  readonly archived: number;
-  readonly trashed_at: number | null;
   readonly locked: number;
-}
-
-export interface NoteRow extends HeadRow {
   readonly clip_file: string | null;
+  readonly stale: number;
 }
 
-export const HEAD_COLUMNS =
-  'k, id, type, title, category_id, created_at, updated_at, reminder, pinned, archived, trashed_at, locked';
+export const ROW_COLUMNS = 'k, id, type, reminder, locked, clip_file, stale';
 
-export const SELECT_NOTES = `SELECT ${HEAD_COLUMNS}, clip_file FROM notes`;
+export const SELECT_NOTES = `SELECT ${ROW_COLUMNS} FROM notes`;
+
+/** The fields of a `NoteHead`. SQLite builds it off the JavaScript thread, which then only parses it. */
+export const HEAD_FIELDS = `'id', id, 'type', type, 'title', title, 'categoryId', category_id,
+  'createdAt', created_at, 'updatedAt', updated_at, 'trashedAt', trashed_at, 'reminder', json(reminder),
+  ${flag('pinned')}, ${flag('archived')}, ${flag('locked')}`;
+
+function flag(column: string): string {
+  return `'${column}', json(iif(${column}, 'true', 'false'))`;
+}
+
+export async function readHeads(
+  reader: Reader,
+  where: string,
+  ...params: SqlValue[]
+): Promise<{ row: NoteRow; head: NoteHead }[]> {
+  const rows = await reader.query<NoteRow & { head: string }>(
+    `SELECT ${ROW_COLUMNS}, json_object(${HEAD_FIELDS}) AS head FROM notes WHERE ${where}`,
+    params,
+  );
+  return rows.map(row => ({ row, head: JSON.parse(row.head) as NoteHead }));
+}
 
 export async function readRow(
   reader: Reader,
@@ -41,6 +54,11 @@ export async function readRow(
   return row;
 }
 
+export function existing<Found>(note: Found | undefined): Found {
+  if (!note) throw new NoteMissing('The note no longer exists');
+  return note;
+}
+
 export function readRows(
   reader: Reader,
   ids: readonly string[],
@@ -48,22 +66,6 @@ export function readRows(
   return reader.query(`${SELECT_NOTES} WHERE id IN ${LIST}`, [
     JSON.stringify(ids),
   ]);
-}
-
-export function headOf(row: HeadRow): NoteHead {
-  return {
-    id: row.id,
-    type: row.type,
-    title: row.title,
-    categoryId: row.category_id,
-    createdAt: isoOf(row.created_at),
-    updatedAt: isoOf(row.updated_at),
-    reminder: fromJson<Reminder>(row.reminder),
-    pinned: row.pinned === 1,
-    archived: row.archived === 1,
-    trashedAt: row.trashed_at === null ? null : isoOf(row.trashed_at),
-    locked: row.locked === 1,
-  };
 }
 
 export function titleColumns(typed: string): Columns {
@@ -86,7 +88,7 @@ export function filingColumns(filing: Filing): Columns {
     ...(pinned !== undefined && { pinned }),
     ...(archived !== undefined && { archived }),
     ...(trashedAt !== undefined && {
-      trashed_at: trashedAt === null ? null : Date.parse(trashedAt),
+      trashed_at: trashedAt === null ? null : isoOf(trashedAt),
     }),
   };
 }
@@ -95,7 +97,8 @@ export function clipFileOf(body: Body): string | null {
   return body.type === 'audio' ? (body.clip?.file ?? null) : null;
 }
 
-export function isoOf(time: number): string {
+/** Dates are stored in this one form, so that they sort as text. */
+export function isoOf(time: number | string): string {
   return new Date(time).toISOString();
 }
 

@@ -8,7 +8,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       id TEXT PRIMARY KEY,
       name TEXT NOT NULL,
       color TEXT NOT NULL,
-      created_at INTEGER NOT NULL
+      created_at TEXT NOT NULL
     ) WITHOUT ROWID`,
 
     `CREATE TABLE notes (
@@ -18,12 +18,12 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       title TEXT NOT NULL,
       title_key TEXT NOT NULL,
       category_id TEXT REFERENCES categories ON DELETE SET NULL,
-      created_at INTEGER NOT NULL,
-      updated_at INTEGER NOT NULL,
+      created_at TEXT NOT NULL,
+      updated_at TEXT NOT NULL,
       reminder TEXT,
       pinned INTEGER NOT NULL,
       archived INTEGER NOT NULL,
-      trashed_at INTEGER,
+      trashed_at TEXT,
       locked INTEGER NOT NULL,
       clip_file TEXT,
       preview TEXT,
@@ -75,8 +75,8 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     `CREATE TABLE search (note INTEGER PRIMARY KEY ${NOTE}, words TEXT NOT NULL)`,
     `CREATE TABLE versions (
       note INTEGER PRIMARY KEY ${NOTE},
-      kept_at INTEGER NOT NULL,
-      updated_at INTEGER NOT NULL,
+      kept_at TEXT NOT NULL,
+      updated_at TEXT NOT NULL,
       content TEXT NOT NULL
     )`,
 

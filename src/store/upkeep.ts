@@ -3,15 +3,18 @@ import type { Clock } from '../ports/clock';
 import type { Connection, Turn } from './Connection';
 import { commitErasure, eraseNotes, scrub, scrubOwed } from './erase';
 import type { Upkeep } from './NoteStore';
-import { type NoteRow, SELECT_NOTES } from './rows';
+import { isoOf, type NoteRow, SELECT_NOTES } from './rows';
 import { statement } from './statements';
 
 export function createUpkeep(connection: Connection, clock: Clock): Upkeep {
   return {
     expire: () =>
       connection.turn(async turn => {
-        await expireTrash(turn, clock.now() - KEPT_FOR_MS.trash);
-        await expireVersions(turn, clock.now() - KEPT_FOR_MS.previousVersion);
+        await expireTrash(turn, isoOf(clock.now() - KEPT_FOR_MS.trash));
+        await expireVersions(
+          turn,
+          isoOf(clock.now() - KEPT_FOR_MS.previousVersion),
+        );
       }),
     activity: () => connection.turns,
     scrubOwed: () => scrubOwed(connection),
@@ -19,7 +22,7 @@ export function createUpkeep(connection: Connection, clock: Clock): Upkeep {
   };
 }
 
-async function expireTrash(turn: Turn, before: number): Promise<void> {
+async function expireTrash(turn: Turn, before: string): Promise<void> {
   const rows = await turn.query<NoteRow>(
     `${SELECT_NOTES} WHERE shelf = 2 AND trashed_at < ?`,
     [before],
@@ -27,7 +30,7 @@ async function expireTrash(turn: Turn, before: number): Promise<void> {
   await eraseNotes(turn, rows);
 }
 
-async function expireVersions(turn: Turn, before: number): Promise<void> {
+async function expireVersions(turn: Turn, before: string): Promise<void> {
   const expired = 'FROM versions WHERE kept_at < ?';
   const found = await turn.query(`SELECT 1 ${expired} LIMIT 1`, [before]);
   if (found.length === 0) return;

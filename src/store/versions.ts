@@ -12,15 +12,15 @@ export function createVersions(connection: Connection, clock: Clock): Versions {
   return {
     async previous(id) {
       const [row] = await connection.query<{
-        updated_at: number;
+        updated_at: string;
         content: string;
       }>(
         `SELECT updated_at, content FROM versions WHERE note = ${KEY_OF_ID} AND kept_at >= ?`,
-        [id, clock.now() - KEPT_FOR_MS.previousVersion],
+        [id, isoOf(clock.now() - KEPT_FOR_MS.previousVersion)],
       );
       if (!row) return null;
       const content = JSON.parse(row.content) as NoteContent;
-      return { ...content, updatedAt: isoOf(row.updated_at) };
+      return { ...content, updatedAt: row.updated_at };
     },
     discard: id =>
       connection.turn(turn =>
@@ -33,7 +33,7 @@ export function createVersions(connection: Connection, clock: Clock): Versions {
 export function keepVersion(
   row: NoteRow,
   { title, body }: NoteContent,
-  now: number,
+  now: string,
 ): SqlStatement[] {
   const isWritten = body.type === 'text' || body.type === 'checklist';
   if (row.locked || !isWritten) return [];

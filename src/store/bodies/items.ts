@@ -21,32 +21,39 @@ export async function readItems(reader: Reader, key: number): Promise<Items> {
   }));
 }
 
+/** Neighbours that move together, by their old positions. */
+interface Run {
+  readonly first: number;
+  last: number;
+  readonly shift: number;
+}
+
 /** Writes only the items that differ, and leaves the positions at 0..n-1. */
 export function itemChanges(
   noteId: string,
   before: Items,
   after: Items,
 ): SqlStatement[] {
-  const unmatched = new Map<string, ChecklistItem>();
-  before.forEach((item, position) => {
-    if (item !== after[position]) unmatched.set(item.id, item);
+  const unmatched = new Map<string, { old: ChecklistItem; from: number }>();
+  before.forEach((old, from) => {
+    if (old !== after[from]) unmatched.set(old.id, { old, from });
   });
 
-  const changes: SqlStatement[] = [];
+  const edits: SqlStatement[] = [];
   const added: [string, number, boolean, string][] = [];
-  const moved: [string, number][] = [];
+  const runs: Run[] = [];
   after.forEach((item, position) => {
     if (item === before[position]) return;
     const { id, checked, text } = item;
-    const old = unmatched.get(id);
+    const match = unmatched.get(id);
     unmatched.delete(id);
-    if (!old) {
+    if (!match) {
       added.push([id, position, checked, cleanText(text)]);
       return;
     }
-    if (old !== before[position]) moved.push([id, position]);
-    if (old.checked !== checked || old.text !== text) {
-      changes.push(statement(EDIT, checked, cleanText(text), noteId, id));
+    if (match.from !== position) addMove(runs, match.from, position);
+    if (match.old.checked !== checked || match.old.text !== text) {
+      edits.push(statement(EDIT, checked, cleanText(text), noteId, id));
     }
   });
 
@@ -54,21 +61,33 @@ export function itemChanges(
     rows.length > 0 ? [statement(sql, noteId, JSON.stringify(rows))] : [];
   return [
     ...inBulk(REMOVE, [...unmatched.keys()]),
-    ...changes,
-    ...inBulk(MOVE, moved),
+    ...edits,
+    ...(runs.length > 0 ? [renumber(noteId, runs)] : []),
     ...inBulk(ADD, added),
   ];
+}
+
+function addMove(runs: Run[], from: number, to: number): void {
+  const run = runs.at(-1);
+  if (run?.shift === to - from && run.last === from - 1) run.last = from;
+  else runs.push({ first: from, last: from, shift: to - from });
+}
+
+function renumber(noteId: string, runs: readonly Run[]): SqlStatement {
+  const shift = `CASE ${'WHEN position BETWEEN ? AND ? THEN ? '.repeat(runs.length)} ELSE 0 END`;
+  return statement(
+    `UPDATE items SET position = position + ${shift}
+     WHERE note = ${KEY_OF_ID} AND position BETWEEN ? AND ?`,
+    ...runs.flatMap(run => [run.first, run.last, run.shift]),
+    noteId,
+    Math.min(...runs.map(run => run.first)),
+    Math.max(...runs.map(run => run.last)),
+  );
 }
 
 const EDIT = `UPDATE items SET checked = ?, text = ? WHERE note = ${KEY_OF_ID} AND id = ?`;
 
 const REMOVE = `DELETE FROM items WHERE note = ${KEY_OF_ID} AND id IN ${LIST}`;
-
-const MOVE = `WITH moved AS MATERIALIZED (
-    SELECT ${KEY_OF_ID} AS note, value ->> 0 AS id, value ->> 1 AS position FROM json_each(?)
-  )
-  UPDATE items SET position = moved.position FROM moved
-  WHERE items.note = moved.note AND items.id = moved.id`;
 
 const ADD = `INSERT INTO items (note, id, position, checked, text)
   SELECT ${KEY_OF_ID}, value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`;

@@ -42,9 +42,9 @@ export class Matcher {
       () => [],
       () => staleNotes(turn),
     );
-    this.unwritten = stale.map(({ row, body }) => ({
+    this.unwritten = stale.map(({ row, title, body }) => ({
       key: row.k,
-      words: searchWordsOf(row.title, body),
+      words: searchWordsOf(title, body),
     }));
     this.checkedAt = this.connection.revision;
   }

@@ -3,17 +3,7 @@ import type { Connection, Turn } from '../Connection';
 import type { Cursor, NotePage } from '../NoteStore';
 import { LIST } from '../statements';
 import type { Matcher } from './Matcher';
-import {
-  cursorOf,
-  type Entry,
-  entryOf,
-  PAGE_SIZE,
-  pageOf,
-  type PlaceRow,
-  SUMMARY_COLUMNS,
-  type SummaryRow,
-  walkOf,
-} from './walk';
+import { type Entry, PAGE_SIZE, pageOf, readJson, walkOf } from './walk';
 
 /** How many notes one turn looks through before it lets a save or a newer search go first. */
 const SLICE = 2000;
@@ -109,32 +99,32 @@ export class Searcher {
     const ahead = `FROM ${walk.from} WHERE ${walk.where} ORDER BY ${walk.order}`;
     const wanted = PAGE_SIZE + 1 - progress.hits.length;
     // CROSS JOIN keeps the slice as the outer loop, so hits come in its order and the LIMIT ends the walk.
-    const rows = await turn.query<SummaryRow>(
-      `SELECT ${SUMMARY_COLUMNS}, ${walk.place}
+    const hits = await readJson<Entry>(
+      turn,
+      `SELECT ${walk.entry} AS json
        FROM (SELECT k AS candidate ${ahead} LIMIT ${SLICE})
        CROSS JOIN search ON note = candidate
        CROSS JOIN notes ON k = candidate
        WHERE ${match.where} LIMIT ${wanted}`,
       [...walk.params, ...match.params],
     );
-    const [last] =
-      rows.length === wanted
-        ? rows.slice(-1)
-        : await turn.query<PlaceRow>(
-            `SELECT k, ${walk.place} ${ahead} LIMIT 1 OFFSET ${SLICE - 1}`,
+    const [reached = null] =
+      hits.length === wanted
+        ? [hits.at(-1)?.cursor]
+        : await readJson<Cursor>(
+            turn,
+            `SELECT ${walk.cursor} AS json ${ahead} LIMIT 1 OFFSET ${SLICE - 1}`,
             walk.params,
           );
 
     // A save between two slices can move a note ahead of the walk again.
-    const found = new Set(rows.map(row => row.k));
+    const found = new Set(hits.map(hit => hit.key));
+    const earlier = progress.hits.filter(hit => !found.has(hit.key));
     return {
       ...progress,
-      hits: [
-        ...progress.hits.filter(hit => !found.has(hit.key)),
-        ...rows.map(entryOf),
-      ],
-      reached: last ? cursorOf(last) : null,
-      ended: !last,
+      hits: [...earlier, ...hits],
+      reached,
+      ended: !reached,
     };
   }
 

@@ -8,14 +8,7 @@ import { fromJson, readRow } from '../rows';
 import { KEY_OF_ID } from '../statements';
 import { Matcher } from './Matcher';
 import { Searcher } from './Searcher';
-import {
-  entryOf,
-  PAGE_SIZE,
-  pageOf,
-  SUMMARY_COLUMNS,
-  type SummaryRow,
-  walkOf,
-} from './walk';
+import { type Entry, PAGE_SIZE, pageOf, readJson, walkOf } from './walk';
 
 export function createListing(connection: Connection): Listing {
   const matcher = new Matcher(connection);
@@ -23,20 +16,21 @@ export function createListing(connection: Connection): Listing {
 
   return {
     async page(query, after = null, signal) {
-      const words = wordsOf(query.search ?? '');
+      const words = query.search ? wordsOf(query.search) : [];
       if (words.length > 0) return searcher.page(query, words, after, signal);
-      const { place, from, where, order, params } = walkOf(query, after);
-      const rows = await connection.query<SummaryRow>(
-        `SELECT ${SUMMARY_COLUMNS}, ${place} FROM ${from}
+      const { entry, from, where, order, params } = walkOf(query, after);
+      const entries = await readJson<Entry>(
+        connection,
+        `SELECT ${entry} AS json FROM ${from}
          WHERE ${where} ORDER BY ${order} LIMIT ${PAGE_SIZE + 1}`,
         params,
       );
-      return pageOf(rows.map(entryOf));
+      return pageOf(entries);
     },
 
     ids: query =>
       connection.turn(async turn => {
-        const words = wordsOf(query.search ?? '');
+        const words = query.search ? wordsOf(query.search) : [];
         const match =
           words.length > 0 ? await matcher.match(turn, words) : null;
         const { from, where, order, params } = walkOf(query, null);

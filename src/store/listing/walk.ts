@@ -1,13 +1,9 @@
-import type {
-  NoteQuery,
-  NoteSummary,
-  Preview,
-  Shelf,
-} from '../../model/listing';
+import type { NoteQuery, NoteSummary, Shelf } from '../../model/listing';
 import type { SortOrder } from '../../model/settings';
 import type { SqlValue } from '../../ports/sql';
+import type { Reader } from '../Connection';
 import type { Cursor, NotePage } from '../NoteStore';
-import { fromJson, HEAD_COLUMNS, headOf, type HeadRow } from '../rows';
+import { HEAD_FIELDS } from '../rows';
 
 export const PAGE_SIZE = 50;
 
@@ -25,26 +21,17 @@ const ORDERS: Record<
 
 /** The pieces of a SELECT that reads one index in list order, from a cursor onwards. */
 export interface Walk {
-  /** The columns of a `PlaceRow`, apart from `k`. */
-  readonly place: string;
+  /** A row's `Cursor` as JSON. */
+  readonly cursor: string;
+  /** A row's `Entry` as JSON. */
+  readonly entry: string;
   readonly from: string;
   readonly where: string;
   readonly order: string;
   readonly params: readonly SqlValue[];
 }
 
-export interface PlaceRow {
-  readonly lead: number;
-  readonly value: string | number;
-  readonly k: number;
-}
-
-export interface SummaryRow extends HeadRow, PlaceRow {
-  readonly preview: string | null;
-}
-
-export const SUMMARY_COLUMNS = `${HEAD_COLUMNS}, preview`;
-
+/** A note with its place in the list. */
 export interface Entry {
   readonly key: number;
   readonly cursor: Cursor;
@@ -68,8 +55,11 @@ export function walkOf(query: NoteQuery, after: Cursor | null): Walk {
     params.push(...after);
   }
   const direction = rising ? 'ASC' : 'DESC';
+  const cursor = `json_array(${lead}, ${value}, k)`;
+  const note = `json_object(${HEAD_FIELDS}, 'preview', json(preview))`;
   return {
-    place: `${lead} AS lead, ${value} AS value`,
+    cursor,
+    entry: `json_object('key', k, 'cursor', ${cursor}, 'note', ${note})`,
     from: `notes INDEXED BY ${categoryId === undefined ? 'by' : 'filed_by'}_${sort}`,
     where: tests.join(' AND '),
     order: `${lead} ${direction}, ${value} ${direction}, k ${direction}`,
@@ -77,16 +67,14 @@ export function walkOf(query: NoteQuery, after: Cursor | null): Walk {
   };
 }
 
-export function cursorOf({ lead, value, k }: PlaceRow): Cursor {
-  return [lead, value, k];
-}
-
-export function entryOf(row: SummaryRow): Entry {
-  return {
-    key: row.k,
-    cursor: cursorOf(row),
-    note: { ...headOf(row), preview: fromJson<Preview>(row.preview) },
-  };
+/** Runs a query whose one column is named `json`. */
+export async function readJson<Value>(
+  reader: Reader,
+  sql: string,
+  params: readonly SqlValue[],
+): Promise<Value[]> {
+  const rows = await reader.query<{ json: string }>(sql, params);
+  return rows.map(row => JSON.parse(row.json) as Value);
 }
 
 /** One entry more than a page holds shows that another page follows. */
