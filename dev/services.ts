@@ -7,6 +7,7 @@ import { clock } from './standins/clock';
 import { files } from './standins/files';
 import { folders } from './standins/folders';
 import { lifecycle } from './standins/lifecycle';
+import { links } from './standins/links';
 import { BrowserMomentPicker } from './standins/MomentPicker';
 import { browserScreenEdges } from './standins/screenEdges';
 import { shareSheet } from './standins/shareSheet';
@@ -21,6 +22,7 @@ export const services: Services = {
   files,
   folders,
   lifecycle,
+  links,
   MomentPicker: BrowserMomentPicker,
   screenEdges: browserScreenEdges(),
   shareSheet,

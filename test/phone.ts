@@ -10,6 +10,7 @@ import { createFakeClock } from './fakes/clock';
 import { createNodeFiles } from './fakes/files';
 import { createFakeFolders } from './fakes/folders';
 import { createFakeLifecycle } from './fakes/lifecycle';
+import { createFakeLinks } from './fakes/links';
 import { FakeMomentPicker } from './fakes/MomentPicker';
 import { fakeScreenEdges } from './fakes/screenEdges';
 import { createFakeShareSheet } from './fakes/shareSheet';
@@ -35,6 +36,7 @@ export function createPhone() {
     clock,
     files,
     folders: createFakeFolders(folder),
+    links: createFakeLinks(),
     MomentPicker: FakeMomentPicker,
     shareSheet: createFakeShareSheet(),
     systemSettings: createFakeSystemSettings(),

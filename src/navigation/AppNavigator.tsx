@@ -10,6 +10,7 @@ import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { ReminderTapListener } from '../screens/reminders/ReminderTapListener';
 import { PermissionsScreen } from '../screens/settings/PermissionsScreen';
 import { useTheme } from '../theme';
+import { CaptureListener } from './CaptureListener';
 import { Tabs } from './Tabs';
 import type { StackRoutes } from './types';
 
@@ -50,6 +51,7 @@ export function AppNavigator(): ReactElement {
       {ready && (
         <>
           <ReminderTapListener />
+          <CaptureListener />
           <AudioNotices />
         </>
       )}

@@ -1,6 +1,7 @@
 import type { i18n } from 'i18next';
 import { createAudio, type Audio } from '../audio';
 import { plainVault, type ClipVault } from '../audio/vault';
+import { createCapture, type Capture } from '../capture/capture';
 import { createDrafts, type Drafts } from '../editing/drafts';
 import { createExporter, type Exporter } from '../export/exporter';
 import { displayTitle } from '../i18n/format';
@@ -18,6 +19,7 @@ export interface Notebook {
   readonly drafts: Drafts;
   readonly vault: ClipVault;
   readonly audio: Audio;
+  readonly capture: Capture;
   readonly exporter: Exporter;
   readonly reminders: ReminderService;
 }
@@ -52,5 +54,16 @@ export async function assembleNotebook(services: Services): Promise<Notebook> {
     vault,
     titleOf: note => displayTitle(i18n.t, note),
   });
-  return { services, i18n, store, drafts, vault, audio, exporter, reminders };
+  const capture = createCapture(services.links, drafts);
+  return {
+    services,
+    i18n,
+    store,
+    drafts,
+    vault,
+    audio,
+    capture,
+    exporter,
+    reminders,
+  };
 }

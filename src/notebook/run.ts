@@ -10,6 +10,7 @@ export function runNotebook({
   drafts,
   reminders,
   audio,
+  capture,
 }: Notebook): () => void {
   const { clock, files, lifecycle } = services;
   // What cannot be removed now is tried again at the next launch.
@@ -18,6 +19,7 @@ export function runNotebook({
     lifecycle.subscribe(() => void drafts.flushAll()),
     reminders.start(lifecycle),
     audio.run(),
+    capture.run(),
     startScrubbing({ store, clock, busy: drafts.anyOpen }),
   ];
   return () => stops.forEach(stop => stop());

@@ -2,7 +2,7 @@ import * as notifee from '@notifee/react-native';
 import * as pickers from '@react-native-community/datetimepicker';
 import * as picker from '@react-native-documents/picker';
 import * as keepAwake from '@sayem314/react-native-keep-awake';
-import { AppState, BackHandler, Platform, Share } from 'react-native';
+import { AppState, BackHandler, Linking, Platform, Share } from 'react-native';
 import blobUtil from 'react-native-blob-util';
 import * as fileAccess from 'react-native-file-access';
 import { createSound } from 'react-native-nitro-sound';
@@ -16,6 +16,7 @@ import { createBackButton } from './backButton';
 import { createFiles, privateFolder } from './files';
 import { createFolders } from './folders';
 import { createLifecycle } from './lifecycle';
+import { createLinks } from './links';
 import { createMomentPicker } from './momentPicker';
 import { phoneScreenEdges } from './screenEdges';
 import { phoneShareSheet } from './shareSheet';
@@ -42,6 +43,7 @@ export const services: Services = {
   files: createFiles({ blobUtil, fileAccess, os }),
   folders: createFolders({ picker, fileAccess, root }),
   lifecycle: createLifecycle(AppState),
+  links: createLinks(Linking, AppState),
   MomentPicker: createMomentPicker(pickers, os),
   screenEdges: phoneScreenEdges(edges),
   shareSheet: phoneShareSheet(Share),

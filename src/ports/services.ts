@@ -5,6 +5,7 @@ import type { Clock } from './clock';
 import type { PrivateFiles } from './files';
 import type { Folders } from './folders';
 import type { Lifecycle } from './lifecycle';
+import type { Links } from './links';
 import type { MomentPicker } from './momentPicker';
 import type { ScreenEdges } from './screenEdges';
 import type { ShareSheet } from './shareSheet';
@@ -20,6 +21,7 @@ export interface Services {
   readonly files: PrivateFiles;
   readonly folders: Folders;
   readonly lifecycle: Lifecycle;
+  readonly links: Links;
   readonly MomentPicker: MomentPicker;
   readonly screenEdges: ScreenEdges;
   readonly shareSheet: ShareSheet;
