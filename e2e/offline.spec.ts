@@ -1,0 +1,129 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './fixtures';
+import type { Phone } from './phone';
+import {
+  button,
+  chooseFromMenu,
+  field,
+  goBack,
+  noteRow,
+  selectNote,
+  startNote,
+} from './steps';
+
+const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name }).click();
+
+/** Every feature, in order. Each step starts and ends on the list of notes. */
+const TOUR: Record<string, (page: Page, phone: Phone) => Promise<void>> = {
+  async 'categories and settings'(page) {
+    await openTab(page, 'Categories');
+    await button(page, 'New category').click();
+    await field(page, 'Name').fill('Home');
+    await button(page, 'Save').click();
+    await openTab(page, 'Settings');
+    await page.getByRole('switch', { name: /^Keep deleted notes/ }).click();
+    await page.getByRole('button', { name: /^Permissions/ }).click();
+    await goBack(page);
+    await openTab(page, 'Notes');
+  },
+
+  async 'a text note, shared'(page) {
+    await startNote(page, 'text', 'Letter');
+    await field(page, 'Note text').fill(
+      'Post it by Friday <img src="/stamp.png">',
+    );
+    await chooseFromMenu(page, 'Share');
+    await button(page, 'Close').click();
+    await goBack(page);
+  },
+
+  async 'a reminder'(page, phone) {
+    await noteRow(page, 'Letter').click();
+    await button(page, 'Reminder').click();
+    await page.getByText('In 1 hour').click();
+    await button(page, 'Save').click();
+    await goBack(page);
+    await phone.press('+1 day');
+    await page
+      .getByRole('list', { name: 'Notifications' })
+      .getByText('Letter')
+      .click();
+    await expect(field(page, 'Title')).toHaveValue('Letter');
+    await goBack(page);
+  },
+
+  async 'a checklist'(page) {
+    await startNote(page, 'checklist', 'Shop');
+    await button(page, 'Add item').click();
+    await field(page, 'Item text').first().fill('Eggs');
+    await page.getByRole('checkbox').first().click();
+    await goBack(page);
+  },
+
+  async 'a recording'(page) {
+    await startNote(page, 'audio', 'Memo');
+    await button(page, 'Record').click();
+    await expect(page.getByRole('timer')).toHaveText(/0:(0[2-9]|[1-5])/);
+    await button(page, 'Stop').click();
+    await button(page, 'Play').click();
+    await goBack(page);
+  },
+
+  async 'a sketch'(page) {
+    await startNote(page, 'sketch', 'Map');
+    await field(page, 'Canvas').click();
+    await expect(button(page, 'Undo')).toBeEnabled();
+    await goBack(page);
+  },
+
+  async search(page) {
+    await field(page, 'Search notes').fill('friday');
+    await expect(page.getByTestId('hit')).toHaveText('Friday');
+    await button(page, 'Clear search').click();
+  },
+
+  async export(page) {
+    await selectNote(page, 'Map');
+    await button(page, 'Select all').click();
+    await expect(page.getByText('4 selected')).toBeVisible();
+    await button(page, 'Export').click();
+    await expect(page.getByText('Exported 4 notes')).toBeVisible();
+  },
+
+  async 'filing, converting and the trash'(page) {
+    await selectNote(page, 'Shop');
+    await button(page, 'Move to category').click();
+    await page.getByRole('dialog').getByText('Home').click();
+    await expect(page.getByText('Moved 1 note')).toBeVisible();
+    await noteRow(page, 'Shop').click();
+    for (const action of ['Convert to text', 'Pin', 'Archive'])
+      await chooseFromMenu(page, action);
+    await noteRow(page, 'Memo').click();
+    await chooseFromMenu(page, 'Delete');
+    await button(page, 'Delete').click();
+    await expect(page.getByText('Moved 1 note to the trash')).toBeVisible();
+  },
+};
+
+test('Acceptance check 12: every feature works offline, and nothing is requested', async ({
+  page,
+  phone,
+  context,
+}) => {
+  test.slow();
+  await expect(
+    page.getByText('No notes yet. Tap + to create one.'),
+  ).toBeVisible();
+
+  // Once the app has loaded, a request to the preview's own server counts too.
+  const requests: string[] = [];
+  context.on('request', request => requests.push(request.url()));
+  page.on('websocket', socket => requests.push(socket.url()));
+  await context.setOffline(true);
+
+  for (const [name, step] of Object.entries(TOUR))
+    await test.step(name, () => step(page, phone));
+
+  expect(requests.filter(url => !/^(blob|data):/.test(url))).toEqual([]);
+});
