@@ -11,7 +11,7 @@ export const phoneSection: PanelSection = {
     {
       label: 'Erase and reset',
       restarts: true,
-      async run() {
+      async run(): Promise<void> {
         await callDisk('erase');
         localStorage.clear();
       },
