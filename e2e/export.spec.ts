@@ -78,7 +78,7 @@ test('failed notes are named, and leave no partial file', async ({
 
   const report = page.getByRole('dialog', { name: "2 notes weren't exported" });
   await expect(report).toContainText('Exported 6 notes');
-  await expect(report).toContainText(/Groceries\s*Garden plan/);
+  await expect(report).toContainText('• Groceries • Garden plan');
   expect((await folder.names()).filter(name => name.startsWith('G'))).toEqual(
     [],
   );
