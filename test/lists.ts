@@ -54,13 +54,10 @@ export async function select(first, ...others) {
 export const wordsIn = node =>
   typeof node === 'string' ? node : node.children.map(wordsIn).join('');
 
+const linesIn = node =>
+  node.type === 'Text' ? [wordsIn(node)] : node.children.flatMap(linesIn);
+
 /** Each row's title, preview and facts. */
-export const rows = () =>
-  screen.queryAllByTestId('note-row').map(row =>
-    within(row)
-      .getAllByText(/./)
-      .filter(line => line.props.testID !== 'hit')
-      .map(wordsIn),
-  );
+export const rows = () => screen.queryAllByTestId('note-row').map(linesIn);
 
 export const titles = () => rows().map(([title]) => title);

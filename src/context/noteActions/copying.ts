@@ -34,6 +34,7 @@ export function useExportAction(target: Target): NoteAction {
     icon: 'export',
     label: t('actions.export'),
     prominent: true,
-    onPress: () => void exportNotes(target.ids).then(endSelection),
+    onPress: () =>
+      void exportNotes(target.ids).then(done => done && endSelection()),
   };
 }
