@@ -43,7 +43,9 @@ const VARIANT = new RegExp(`[${Object.values(VARIANTS).join('')}]`, 'g');
 /** Drops case, accents and typography. Folded text is stored, so a change here needs a migration. */
 export function fold(text: string): string {
   if (!NOT_ASCII.test(text)) return text.toLowerCase();
+  // The lone accent is typed as an apostrophe, and would decompose to a space.
   return text
+    .replaceAll('´', "'")
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED, '')

@@ -1,8 +1,10 @@
 const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
 const NUL_OR_SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
-/** Marks, joiners, Hangul vowels and finals, skin tones and flag tags. */
+/** Marks, joiners, Thai, Lao and Hangul vowels, skin tones and flag tags. */
 const CONTINUES_A_CHARACTER =
-  /^(?:\p{M}|\u200d|[\u1160-\u11ff\uff9e\uff9f]|[\u{1f3fb}-\u{1f3ff}]|[\u{e0020}-\u{e007f}])/u;
+  /^(?:\p{M}|\u200d|[\u0e33\u0eb3\u1160-\u11ff\uff9e\uff9f]|[\u{1f3fb}-\u{1f3ff}]|[\u{e0020}-\u{e007f}])/u;
+/** The joiner, and the signs that tie two Indic consonants together. */
+const JOINS_THE_NEXT = /\u200d|[\u094d\u09cd\u0acd\u0b4d\u0c4d\u0d4d]/;
 const FLAG_LETTER = /^[\u{1f1e6}-\u{1f1ff}]/u;
 /** In code units. A longer pile of marks is cut, so that splitting a text always advances. */
 const LONGEST_CHARACTER = 64;
@@ -42,7 +44,10 @@ function isBoundary(text: string, at: number): boolean {
   if (at >= text.length) return true;
   if ((text.codePointAt(at - 1) ?? 0) > 0xffff) return false;
   const next = text.slice(at, at + 2);
-  if (text[at - 1] === '\u200d' || CONTINUES_A_CHARACTER.test(next)) {
+  if (
+    JOINS_THE_NEXT.test(text.charAt(at - 1)) ||
+    CONTINUES_A_CHARACTER.test(next)
+  ) {
     return false;
   }
   return !FLAG_LETTER.test(next) || flagLettersBefore(text, at) % 2 === 0;
