@@ -36,7 +36,7 @@ export interface NoteWindow {
   readonly failed: boolean;
   readonly retry: () => void;
   readonly reachEnd: () => void;
-  /** Tells which slot is at the top of the screen. */
+  /** Tells which slot is at the top of the screen. It may be kept across renders. */
   readonly reach: (slot: Slot) => void;
 }
 

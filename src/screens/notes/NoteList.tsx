@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { hashKey } from '@tanstack/react-query';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, Keyboard } from 'react-native';
 import { clearOfFloatingButton } from '../../components/FloatingButton';
 import { useCategories } from '../../context/categories';
@@ -29,6 +29,13 @@ export function NoteList({
   const now = useNow();
   const listRef = useRef<FlatList<Slot>>(null);
   useScrollToTop(listRef);
+
+  // In a browser, FlatList throws if this callback ever changes.
+  const [onViewable] = useState(
+    () =>
+      ({ viewableItems: [top] }: { viewableItems: { item: Slot }[] }) =>
+        top && notes.reach(top.item),
+  );
 
   const shown = hashKey([query]);
   useEffect(() => {
@@ -59,9 +66,7 @@ export function NoteList({
       ListHeaderComponent={header}
       windowSize={5}
       onEndReached={notes.reachEnd}
-      onViewableItemsChanged={({ viewableItems: [top] }) =>
-        top && notes.reach(top.item as Slot)
-      }
+      onViewableItemsChanged={onViewable}
       onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={clearOfFloatingButton}
