@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { duplicateNote } from '../../editing/duplicate';
+import type { NoteType } from '../../model/note';
 import { useExport } from '../export';
 import { useFeedback } from '../feedback';
 import { useNotebook } from '../notebook';
+import { useShare } from '../share';
 import { useSteps, type NoteAction, type Target } from './target';
 
 export function useDuplicate(target: Target): NoteAction | null {
@@ -10,8 +12,8 @@ export function useDuplicate(target: Target): NoteAction | null {
   const { store, services } = useNotebook();
   const { toast } = useFeedback();
   const { whenStored, endSelection } = useSteps(target);
-  const [id] = target.ids;
-  if (id === undefined || target.ids.length > 1) return null;
+  const id = onlyId(target);
+  if (id === undefined) return null;
   return {
     icon: 'duplicate',
     label: t('actions.duplicate'),
@@ -26,6 +28,23 @@ export function useDuplicate(target: Target): NoteAction | null {
   };
 }
 
+export function useShareAction(
+  target: Target,
+  type: NoteType | undefined,
+): NoteAction | null {
+  const { t } = useTranslation();
+  const { shareNote } = useShare();
+  const { endSelection } = useSteps(target);
+  const id = onlyId(target);
+  if (id === undefined || (type !== 'text' && type !== 'checklist'))
+    return null;
+  return {
+    icon: 'share',
+    label: t('actions.share'),
+    onPress: () => void shareNote(id).then(done => done && endSelection()),
+  };
+}
+
 export function useExportAction(target: Target): NoteAction {
   const { t } = useTranslation();
   const { exportNotes } = useExport();
@@ -37,4 +56,8 @@ export function useExportAction(target: Target): NoteAction {
     onPress: () =>
       void exportNotes(target.ids).then(done => done && endSelection()),
   };
+}
+
+function onlyId({ ids }: Target): string | undefined {
+  return ids.length === 1 ? ids[0] : undefined;
 }

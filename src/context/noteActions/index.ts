@@ -1,5 +1,5 @@
 import { useNoteHeads } from '../notes';
-import { useDuplicate, useExportAction } from './copying';
+import { useDuplicate, useExportAction, useShareAction } from './copying';
 import { useDelete } from './deleting';
 import { useArchive, useMove, usePin, useRestore } from './filing';
 import type { NoteAction, Target } from './target';
@@ -19,6 +19,7 @@ export function useNoteActions(target: Target): NoteAction[] {
     usePin(target, all('pinned')),
     useArchive(target, all('archived')),
     useDuplicate(target),
+    useShareAction(target, target.type ?? notes[0]?.type),
     useMove(target),
     useExportAction(target),
     remove,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { MenuItem } from '../../components/Menu';
+import type { NoteType } from '../../model/note';
 import { StorageFull } from '../../store/errors';
 import type { Filing } from '../../store/NoteStore';
 import { useFeedback } from '../feedback';
@@ -8,6 +9,8 @@ import { useNotebook } from '../notebook';
 export interface Target {
   readonly ids: readonly string[];
   readonly place: 'editor' | 'selection' | 'trash';
+  /** An editor's note has a type before it is stored. */
+  readonly type?: NoteType;
   /** Ends a selection after any action, and closes an editor whose note has left the list. */
   readonly onDone: () => void;
   /** Shows the category picker. Without it, "Move to category" is not offered. */
