@@ -30,7 +30,7 @@ export function CaptureListener(): null {
             length: format.number(captured.length),
             limit: format.number(LIMITS.text),
           }),
-          confirmLabel: t('common.close'),
+          confirmLabel: t('common.ok'),
           cancelLabel: null,
         });
     }
