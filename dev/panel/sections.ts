@@ -1,4 +1,5 @@
 import { audioSection } from './audio';
+import { captureSection } from './capture';
 import { clockSection } from './clock';
 import { notebookSection } from './notebook';
 import { notificationsSection } from './notifications';
@@ -11,4 +12,5 @@ export const sections: readonly PanelSection[] = [
   clockSection,
   audioSection,
   notificationsSection,
+  captureSection,
 ];
