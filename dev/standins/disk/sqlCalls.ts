@@ -52,7 +52,10 @@ export function createSqlCalls(pool: SAHPoolUtil): SqlCalls {
   return {
     async open(path) {
       await adopt(path);
-      return connections.push(new pool.OpfsSAHPoolDb(`/${path}`)) - 1;
+      const database = new pool.OpfsSAHPoolDb(`/${path}`);
+      // In a private window, each page read or written is a call to another process.
+      database.exec('PRAGMA page_size = 32768');
+      return connections.push(database) - 1;
     },
     async query(connection, statement) {
       const [file] = statement.params ?? [];
