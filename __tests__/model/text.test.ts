@@ -93,6 +93,18 @@ describe('marking hits', () => {
     );
   });
 
+  test('marking folds every letter as searching does', () => {
+    const unmarked = Array.from({ length: 0xd800 }, (_, code) =>
+      String.fromCharCode(code),
+    ).filter(
+      letter =>
+        /\p{L}/u.test(letter) &&
+        fold(letter).trim() &&
+        findHits(letter, letter).length === 0,
+    );
+    expect(unmarked).toEqual([]);
+  });
+
   test('a phrase is found only as a whole', () => {
     expect(findPhrase('Oat Milk, milk oat', 'oat milk')).toEqual([
       { start: 0, end: 8 },

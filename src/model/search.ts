@@ -18,8 +18,9 @@ interface Shift {
   readonly folded: Hit;
 }
 
+/** Leaves out the common letters that need no more than lower-casing: ASCII, Cyrillic, Arabic, kana, Han and Hangul. */
 const FOLDABLE_CHARACTER =
-  /[^][\p{M}\u1160-\u11ff\uff9e\uff9f]+|[\u0080-\u{10ffff}]/gu;
+  /[^][\p{M}\u1160-\u11ff\uff9e\uff9f]+|[^\0-~А-ИК-ик-я\u0627-\u063a\u0641-\u0648\u064a\u3041-\u3096\u30a1-\u30fa\u4e00-\u9fff\uac00-\ud7a3]/gu;
 
 /** The distinct folded words of a text. A note matches when each word of the search occurs inside one of its own. */
 export function wordsOf(text: string): string[] {

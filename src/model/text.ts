@@ -1,3 +1,5 @@
+/// <reference lib="es2024.string" />
+
 const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
 const NUL_OR_SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
 /** Marks, joiners, Thai, Lao and Hangul vowels, skin tones and flag tags. */
@@ -26,6 +28,7 @@ export function cutAt(text: string, max: number): string {
 
 /** The phone's database reads text only up to a NUL, and cannot hold a lone surrogate. */
 export function cleanText(text: string): string {
+  if (text.isWellFormed() && !text.includes('\0')) return text;
   return text.replace(NUL_OR_SURROGATES, found =>
     found.length === 2 ? found : '',
   );
