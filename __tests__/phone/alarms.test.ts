@@ -90,7 +90,7 @@ describe('on Android', () => {
       importance: library.AndroidImportance.HIGH,
       sound: 'default',
     });
-    const icon = `android/app/src/main/res/drawable/${notification.android.smallIcon}.xml`;
+    const icon = `android/app/src/main/res/drawable-xhdpi/${notification.android.smallIcon}.png`;
     expect(existsSync(icon)).toBe(true);
   });
 

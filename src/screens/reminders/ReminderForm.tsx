@@ -37,6 +37,10 @@ export function ReminderForm({ noteId, current, onDone }: Props): ReactElement {
 
   const when = (at: number) => ({ when: format.dateTime(at, now) });
   const snoozedUntil = Date.parse(current?.snoozedUntil ?? '');
+  // Before the first Save, Android also reports access that was never asked for as denied.
+  const silenced =
+    access?.allowed === false &&
+    (last?.outcome === 'denied' || current !== null);
 
   function pick(at: number): void {
     setChoice({ ...choice, at });
@@ -98,7 +102,7 @@ export function ReminderForm({ noteId, current, onDone }: Props): ReactElement {
           label={t('reminders.snoozed', { when: format.time(snoozedUntil) })}
         />
       )}
-      {access?.allowed === false && (last?.outcome === 'denied' || current) && (
+      {silenced && (
         <Banner
           icon="bellOff"
           message={t('reminders.denied')}
@@ -109,7 +113,7 @@ export function ReminderForm({ noteId, current, onDone }: Props): ReactElement {
           style={styles.notice}
         />
       )}
-      {access?.exact === false && (
+      {access?.exact === false && !silenced && (
         <Banner
           tone="info"
           icon="alarm"
@@ -149,7 +153,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
   },
-  notice: { marginHorizontal: spacing.md, marginVertical: spacing.xs },
+  notice: { marginVertical: spacing.xs },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -109,11 +109,13 @@ function SilencedNotice(): ReactElement | null {
         label: t('reminders.list.turnOn'),
         onPress: () => void attempt(turnOn),
       }}
+      style={styles.notice}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  notice: { marginHorizontal: 0 },
   list: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   heading: { padding: spacing.sm, paddingTop: spacing.md },
 });
