@@ -23,17 +23,13 @@ export interface Find {
 const NONE: readonly Match[] = [];
 
 export function useFind(draft: Draft<TextBody | ChecklistBody>): Find {
-  const [{ search, steps }, setState] = useState({
-    search: null as string | null,
-    steps: 0,
-  });
+  const [search, setSearch] = useState<string | null>(null);
+  const [steps, setSteps] = useState(0);
   const isOpen = search !== null;
   const body = useStore(draft.state, state => (isOpen ? state.body : null));
   const sought = useDeferredValue(search);
   const matches = body && sought ? findIn(body, sought) : NONE;
   const total = Math.max(matches.length, 1);
-  const setSearch: Find['setSearch'] = next =>
-    setState({ search: next, steps: 0 });
 
   const { backButton } = useNotebook().services;
   useFocusEffect(() =>
@@ -44,8 +40,11 @@ export function useFind(draft: Draft<TextBody | ChecklistBody>): Find {
     search,
     matches,
     index: steps % total,
-    setSearch,
-    step: by => setState({ search, steps: (steps + by + total) % total }),
+    setSearch: next => {
+      setSearch(next);
+      setSteps(0);
+    },
+    step: by => setSteps((steps + by + total) % total),
   };
 }
 
