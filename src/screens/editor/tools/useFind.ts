@@ -2,7 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { useStore } from 'zustand';
 import { useNotebook } from '../../../context/notebook';
+import { useSettings } from '../../../context/settings';
 import type { Draft } from '../../../editing/Draft';
+import { displayOrder } from '../../../model/checklist';
 import type { ChecklistBody, TextBody } from '../../../model/note';
 import { findPhrase, type Hit } from '../../../model/search';
 
@@ -25,10 +27,11 @@ const NONE: readonly Match[] = [];
 export function useFind(draft: Draft<TextBody | ChecklistBody>): Find {
   const [search, setSearch] = useState<string | null>(null);
   const [steps, setSteps] = useState(0);
+  const { checkedToBottom } = useSettings();
   const isOpen = search !== null;
   const body = useStore(draft.state, state => (isOpen ? state.body : null));
   const sought = useDeferredValue(search);
-  const matches = body && sought ? findIn(body, sought) : NONE;
+  const matches = body && sought ? findIn(body, sought, checkedToBottom) : NONE;
   const total = Math.max(matches.length, 1);
 
   const { backButton } = useNotebook().services;
@@ -48,9 +51,13 @@ export function useFind(draft: Draft<TextBody | ChecklistBody>): Find {
   };
 }
 
-function findIn(body: TextBody | ChecklistBody, search: string): Match[] {
+function findIn(
+  body: TextBody | ChecklistBody,
+  search: string,
+  checkedToBottom: boolean,
+): Match[] {
   if (body.type === 'text') return findPhrase(body.text, search);
-  return body.items.flatMap(({ id, text }) =>
+  return displayOrder(body.items, checkedToBottom).flatMap(({ id, text }) =>
     findPhrase(text, search).map(hit => ({ ...hit, itemId: id })),
   );
 }
