@@ -131,8 +131,9 @@ test('on a full disk the edit is kept until Retry stores it', async ({
   phone,
 }) => {
   const banner = shown(page, "Couldn't save – storage full");
+  await startNote(page, 'text');
   await phone.turnOn('Fill the disk');
-  await startNote(page, 'text', 'Train times');
+  await field(page, 'Title').fill('Train times');
   await field(page, 'Note text').fill('Platform 4');
   await expect(banner).toBeVisible();
   await expect(shown(page, 'Not saved')).toBeVisible();
