@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { I18nManager, StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
@@ -7,15 +6,11 @@ import DraggableFlatList, {
 } from 'react-native-draggable-flatlist';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { ProgressBar } from '../../../components/ProgressBar';
-import { Touchable } from '../../../components/Touchable';
-import { sizes, spacing } from '../../../theme';
-import { MARGIN, TOOLBAR_HEIGHT } from '../frame/measures';
-import { NoteHeading } from '../frame/NoteHeading';
+import { sizes } from '../../../theme';
+import { TOOLBAR_HEIGHT } from '../frame/measures';
 import type { Find } from '../tools/useFind';
 import { ItemRow } from './ItemRow';
+import { AddItem, ListHeading } from './ListEnds';
 import type { Outline } from './selectors';
 import type { Checklist } from './useChecklist';
 import { useScrollToRow } from './useScrollToRow';
@@ -59,8 +54,9 @@ export function ItemList({ checklist, outline, find }: Props): ReactElement {
 
   const drop = ({ from, to, data }: DragEndParams<string>) => {
     const id = data[to];
-    if (id === undefined || from === to) return;
-    if (!checklist.move(id, to - from)) setRefusedOrder(data);
+    if (id === undefined) return;
+    checklist.cursor.setState({ id });
+    if (from !== to && !checklist.move(id, to - from)) setRefusedOrder(data);
   };
 
   const renderRow = ({
@@ -121,7 +117,7 @@ export function ItemList({ checklist, outline, find }: Props): ReactElement {
               layout.measureHeading(event.nativeEvent.layout.height)
             }
           >
-            <Heading checklist={checklist} outline={outline} />
+            <ListHeading checklist={checklist} outline={outline} />
           </View>
         }
         ListFooterComponent={
@@ -137,68 +133,4 @@ export function ItemList({ checklist, outline, find }: Props): ReactElement {
   );
 }
 
-function Heading({
-  checklist,
-  outline: { ids, done },
-}: Omit<Props, 'find'>): ReactElement {
-  const { t } = useTranslation();
-  const { draft, cursor } = checklist;
-  const [isNew] = useState(() => draft.state.getState().status === 'empty');
-  const [first] = ids;
-  return (
-    <>
-      <NoteHeading
-        draft={draft}
-        autoFocus={isNew}
-        onFocus={() => cursor.setState({ id: null })}
-        onNext={() =>
-          first === undefined
-            ? checklist.add()
-            : cursor.setState({ id: first, caret: 0 })
-        }
-      />
-      {ids.length > 0 && (
-        <View style={styles.progress}>
-          <AppText variant="label">
-            {t('checklist.progress', { done, total: ids.length })}
-          </AppText>
-          <ProgressBar
-            value={done / ids.length}
-            label={t('checklist.progressBar')}
-            style={styles.fill}
-          />
-        </View>
-      )}
-    </>
-  );
-}
-
-function AddItem({ onPress }: { onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Touchable onPress={onPress} style={styles.add}>
-      <Icon name="add" color="primary" />
-      <AppText variant="strong" color="primary" style={styles.fill}>
-        {t('checklist.add')}
-      </AppText>
-    </Touchable>
-  );
-}
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  progress: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: MARGIN,
-    paddingVertical: spacing.sm,
-  },
-  add: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    marginBottom: spacing.lg,
-    paddingStart: sizes.target + 12,
-  },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

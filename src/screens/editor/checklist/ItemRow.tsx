@@ -75,7 +75,6 @@ function Item({
       run: () => checklist.remove(id),
     },
   ];
-  const choose = () => checklist.cursor.setState({ id });
   if (!item) return null;
 
   const name = isBlank(item.text) ? t('checklist.emptyItem') : item.text;
@@ -88,12 +87,10 @@ function Item({
         onAccessibilityAction={({ nativeEvent }) =>
           actions.find(action => action.name === nativeEvent.actionName)?.run()
         }
-        onPress={choose}
+        onPress={() => checklist.cursor.setState({ id })}
         onPressIn={({ nativeEvent }) => {
           // A key press has no finger whose lifting would end the drag.
-          if ('key' in nativeEvent) return;
-          choose();
-          onLift();
+          if (!('key' in nativeEvent)) onLift();
         }}
         style={styles.control}
       >

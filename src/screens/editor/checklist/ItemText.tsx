@@ -4,6 +4,7 @@ import { Platform, type TextProps } from 'react-native';
 import { useStore } from 'zustand';
 import type { ChecklistItem } from '../../../model/note';
 import type { Hit } from '../../../model/search';
+import { unchangedEnds } from '../../../model/typing';
 import { themedSheet } from '../../../theme';
 import { BodyField } from '../frame/BodyField';
 import { MARGIN } from '../frame/measures';
@@ -79,7 +80,12 @@ function ItemField({
       onChange={event => {
         changedAtRef.current = event.timeStamp;
       }}
-      onChangeText={typed => checklist.type(id, typed)}
+      onChangeText={typed => {
+        // A quick Enter can arrive before the field has reported where the caret went.
+        const end = typed.length - unchangedEnds(text, typed).tail;
+        selectionRef.current = { start: end, end };
+        checklist.type(id, typed);
+      }}
       onSubmitEditing={() =>
         checklist.enter(
           id,

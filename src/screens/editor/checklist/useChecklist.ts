@@ -88,6 +88,7 @@ export function useChecklist(draft: Draft): Checklist {
       if (!item) return;
       const spread = spreadLines(items(), item, typed);
       if (spread) return goOn(spread);
+      if (cursor.getState().id !== id) cursor.setState({ id });
       const text = fit(item.text, typed);
       write(
         draft,
