@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { Header } from '../../../components/Header';
 import { Menu, type MenuItem } from '../../../components/Menu';
 import { Screen } from '../../../components/Screen';
@@ -81,8 +82,10 @@ function NoteMenu({
 }: Pick<Props, 'draft' | 'menu'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const type = useStore(draft.state, state => state.body.type);
   const actions = useNoteActions({
     ids: [draft.id],
+    type,
     place: 'editor',
     onDone: () => {
       if (navigation.isFocused()) navigation.goBack();
