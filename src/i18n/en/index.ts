@@ -11,6 +11,9 @@ import sketch from './sketch';
 import audio from './audio';
 import reminders from './reminders';
 import capture from './capture';
+import backup from './backup';
+import importing from './importing';
+import lock from './lock';
 import startup from './startup';
 
 export default {
@@ -27,5 +30,8 @@ export default {
   audio,
   reminders,
   capture,
+  backup,
+  importing,
+  lock,
   startup,
 };
