@@ -13,8 +13,8 @@ async function launchApp(): Promise<void> {
     import('./services'),
     import('./panel/connect'),
   ]);
-  connectPanel(services);
   root.render(<App services={services} />);
+  await connectPanel(services);
 }
 
 const bare = new URLSearchParams(location.search).has('bare');

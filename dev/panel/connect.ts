@@ -1,3 +1,4 @@
+import { openNotebook } from '../../src/notebook/open';
 import type { Services } from '../../src/ports/services';
 import { moveClockForward } from '../standins/clock';
 import { sections } from './sections';
@@ -16,7 +17,10 @@ function viewOf({ title, status, controls }: PanelSection): SectionView {
   };
 }
 
-export function connectPanel(services: Services): void {
+/** The controls appear once the launch is over, whether or not the notebook opened. */
+export async function connectPanel(services: Services): Promise<void> {
+  await Promise.allSettled([openNotebook(services)]);
+
   const named = (label: string) =>
     sections
       .flatMap(section => section.controls)
