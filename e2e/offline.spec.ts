@@ -104,6 +104,12 @@ const TOUR: Record<string, (page: Page, phone: Phone) => Promise<void>> = {
     await button(page, 'Delete').click();
     await expect(page.getByText('Moved 1 note to the trash')).toBeVisible();
   },
+
+  async 'text shared from another app'(page, phone) {
+    await phone.press('Share text');
+    await expect(field(page, 'Title')).toHaveValue('Red lentil soup');
+    await goBack(page);
+  },
 };
 
 test('Acceptance check 12: every feature works offline, and nothing is requested', async ({
