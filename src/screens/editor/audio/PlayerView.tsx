@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { SKIP_MS } from '../../../audio/playback';
 import { Banner } from '../../../components/Banner';
@@ -25,6 +25,7 @@ export function PlayerView({ noteId, clip, onRecord }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const { width, height } = useWindowDimensions();
   const { confirm } = useFeedback();
   const { audio } = useNotebook();
   const [playback] = useState(() => audio.playback(noteId, clip));
@@ -57,7 +58,7 @@ export function PlayerView({ noteId, clip, onRecord }: Props): ReactElement {
   return (
     <>
       {fault && <Banner message={t(`audio.fault.${fault}`)} />}
-      <View style={styles.card}>
+      <View style={[styles.card, width > height && timeline]}>
         <SeekBar
           waveform={clip.waveform}
           durationMs={clip.durationMs}

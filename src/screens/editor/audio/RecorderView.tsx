@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function RecorderView({
-  state: { phase, elapsedMs, levels },
+  state: { phase, elapsedMs, levels, refusal },
   onRecord,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export function RecorderView({
             color={live ? 'error' : 'muted'}
             style={styles.phaseName}
           >
-            {t(`audio.phase.${phase}`)}
+            {refusal ? null : t(`audio.phase.${phase}`)}
           </AppText>
         </View>
         <LiveLevels levels={levels} live={live} />

@@ -97,7 +97,7 @@ export function SeekBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: spacing.sm },
+  bar: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
   times: { ...timeline, justifyContent: 'space-between' },
   time: { fontVariant: ['tabular-nums'], userSelect: 'none' },
 });
