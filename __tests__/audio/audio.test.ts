@@ -58,7 +58,14 @@ async function setUp({ os = 'android', vault = plainVault } = {}) {
       const ports = {
         clock,
         lifecycle,
-        files: watched(files, ['list', 'size', 'read', 'append', 'remove']),
+        files: watched(files, [
+          'list',
+          'size',
+          'read',
+          'append',
+          'remove',
+          'freeBytes',
+        ]),
       };
       const phone = createFakeAudio(ports, os);
       const audio = createAudio({
@@ -95,7 +102,7 @@ async function setUp({ os = 'android', vault = plainVault } = {}) {
     async kill() {
       run += 1;
       await rig.settle();
-      await rig.sql.closeAll();
+      await rig.sql.kill();
     },
     async restart() {
       await rig.kill();
