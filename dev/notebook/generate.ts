@@ -97,7 +97,8 @@ export function* generateNotes(
     const rare =
       (index + 1) % plantEvery === 0 &&
       RARE_TEXTS[((index + 1) / plantEvery) % RARE_TEXTS.length];
-    const created = random.between(FIRST_DAY, LAST_DAY);
+    const created =
+      FIRST_DAY + Math.floor(((LAST_DAY - FIRST_DAY) * index) / notes);
     const edited = random.chance(0.4)
       ? random.between(created, LAST_DAY)
       : created;
