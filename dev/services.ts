@@ -4,6 +4,7 @@ import { alarms } from './standins/alarms';
 import { audio } from './standins/audio';
 import { backButton } from './standins/backButton';
 import { clock } from './standins/clock';
+import { crypto } from './standins/crypto';
 import { files } from './standins/files';
 import { folders } from './standins/folders';
 import { lifecycle } from './standins/lifecycle';
@@ -19,6 +20,7 @@ export const services: Services = {
   audio,
   backButton,
   clock,
+  crypto,
   files,
   folders,
   lifecycle,

@@ -7,6 +7,7 @@ import { createFakeAlarms } from './fakes/alarms';
 import { createFakeAudio } from './fakes/audio';
 import { createFakeBackButton } from './fakes/backButton';
 import { createFakeClock } from './fakes/clock';
+import { createNodeCrypto } from './fakes/crypto';
 import { createNodeFiles } from './fakes/files';
 import { createFakeFolders } from './fakes/folders';
 import { createFakeLifecycle } from './fakes/lifecycle';
@@ -34,6 +35,7 @@ export function createPhone() {
   const lasting = {
     alarms: createFakeAlarms(clock),
     clock,
+    crypto: createNodeCrypto(),
     files,
     folders: createFakeFolders(folder),
     links: createFakeLinks(),

@@ -8,11 +8,13 @@ import * as fileAccess from 'react-native-file-access';
 import { createSound } from 'react-native-nitro-sound';
 import { NitroSQLite } from 'react-native-nitro-sqlite';
 import permissions from 'react-native-permissions';
+import quickCrypto from 'react-native-quick-crypto';
 import { systemClock } from '../ports/clock';
 import type { Services } from '../ports/services';
 import { createAlarms } from './alarms';
 import { phoneAudio } from './audio';
 import { createBackButton } from './backButton';
+import { createCrypto } from './crypto';
 import { createFiles, privateFolder } from './files';
 import { createFolders } from './folders';
 import { createLifecycle } from './lifecycle';
@@ -40,6 +42,7 @@ export const services: Services = {
   }),
   backButton: createBackButton(BackHandler),
   clock: systemClock,
+  crypto: createCrypto(quickCrypto),
   files: createFiles({ blobUtil, fileAccess, os }),
   folders: createFolders({ picker, fileAccess, root }),
   lifecycle: createLifecycle(AppState),

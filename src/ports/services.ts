@@ -2,6 +2,7 @@ import type { Alarms } from './alarms';
 import type { AudioDevices } from './audio';
 import type { BackButton } from './backButton';
 import type { Clock } from './clock';
+import type { Crypto } from './crypto';
 import type { PrivateFiles } from './files';
 import type { Folders } from './folders';
 import type { Lifecycle } from './lifecycle';
@@ -18,6 +19,7 @@ export interface Services {
   readonly audio: AudioDevices;
   readonly backButton: BackButton;
   readonly clock: Clock;
+  readonly crypto: Crypto;
   readonly files: PrivateFiles;
   readonly folders: Folders;
   readonly lifecycle: Lifecycle;
