@@ -5,6 +5,7 @@ import { audio } from './standins/audio';
 import { backButton } from './standins/backButton';
 import { clock } from './standins/clock';
 import { crypto } from './standins/crypto';
+import { filePicker } from './standins/filePicker';
 import { files } from './standins/files';
 import { folders } from './standins/folders';
 import { lifecycle } from './standins/lifecycle';
@@ -21,6 +22,7 @@ export const services: Services = {
   backButton,
   clock,
   crypto,
+  filePicker,
   files,
   folders,
   lifecycle,

@@ -8,6 +8,7 @@ import { createFakeAudio } from './fakes/audio';
 import { createFakeBackButton } from './fakes/backButton';
 import { createFakeClock } from './fakes/clock';
 import { createNodeCrypto } from './fakes/crypto';
+import { createFakeFilePicker } from './fakes/filePicker';
 import { createNodeFiles } from './fakes/files';
 import { createFakeFolders } from './fakes/folders';
 import { createFakeLifecycle } from './fakes/lifecycle';
@@ -36,6 +37,7 @@ export function createPhone() {
     alarms: createFakeAlarms(clock),
     clock,
     crypto: createNodeCrypto(),
+    filePicker: createFakeFilePicker(files),
     files,
     folders: createFakeFolders(folder),
     links: createFakeLinks(),

@@ -17,6 +17,7 @@ export type StackRoutes = {
   };
   Archive: { search?: string } | undefined;
   Trash: undefined;
+  Import: undefined;
   Reminder: { noteId: string };
   Reminders: undefined;
   Permissions: undefined;

@@ -15,6 +15,7 @@ import { createAlarms } from './alarms';
 import { phoneAudio } from './audio';
 import { createBackButton } from './backButton';
 import { createCrypto } from './crypto';
+import { createFilePicker } from './filePicker';
 import { createFiles, privateFolder } from './files';
 import { createFolders } from './folders';
 import { createLifecycle } from './lifecycle';
@@ -43,6 +44,7 @@ export const services: Services = {
   backButton: createBackButton(BackHandler),
   clock: systemClock,
   crypto: createCrypto(quickCrypto),
+  filePicker: createFilePicker({ picker, fileAccess, os, root }),
   files: createFiles({ blobUtil, fileAccess, os }),
   folders: createFolders({ picker, fileAccess, root }),
   lifecycle: createLifecycle(AppState),
