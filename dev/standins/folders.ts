@@ -1,6 +1,6 @@
 import type { ChosenFolder, Folders } from '../../src/ports/folders';
 import { nullIfMissing } from './disk/plainFiles';
-import { readWholeFile } from './files';
+import { files, readWholeFile } from './files';
 
 declare global {
   function showDirectoryPicker(options: {
@@ -22,6 +22,10 @@ function openFolder(folder: FileSystemDirectoryHandle): ChosenFolder {
     list: () => Array.fromAsync(folder.keys()),
     writeText: write,
     writeCopy: async (name, path) => write(name, await readWholeFile(path)),
+    async readCopy(name, path) {
+      const file = await (await folder.getFileHandle(name)).getFile();
+      await files.append(path, new Uint8Array(await file.arrayBuffer()));
+    },
     async remove(name) {
       await folder.removeEntry(name).catch(nullIfMissing);
     },

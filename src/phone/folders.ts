@@ -24,18 +24,25 @@ export function createFolders({
         ? AndroidScoped.appendPath(uri, name.replace(/%/g, '%25'))
         : uri.replace(/\/?$/, '/') + encodeURIComponent(name);
 
+    // The grant does not cover an appended URI, which is good only for creating.
+    const find = async (name: string) =>
+      (await FileSystem.statDir(uri)).find(
+        ({ filename }) => filename?.normalize() === name.normalize(),
+      );
+
     return {
       // An Android provider may give null for a name.
       list: async () => (await FileSystem.ls(uri)).filter(Boolean),
       writeText: (name, text) =>
         FileSystem.writeFile(target(name), text, 'utf8'),
       writeCopy: (name, path) => FileSystem.cp(`${root}/${path}`, target(name)),
+      async readCopy(name, path) {
+        const file = await find(name);
+        if (!file) throw new Error('The folder has no such file');
+        await FileSystem.cp(file.path, `${root}/${path}`);
+      },
       async remove(name) {
-        // The grant does not cover an appended URI, which is good only for creating.
-        const files = await FileSystem.statDir(uri);
-        const file = files.find(
-          ({ filename }) => filename?.normalize() === name.normalize(),
-        );
+        const file = await find(name);
         if (file) await FileSystem.unlink(file.path);
       },
       async release() {

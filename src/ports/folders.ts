@@ -4,6 +4,8 @@ export interface ChosenFolder {
   writeText(name: string, text: string): Promise<void>;
   /** Copies a private file without passing it through JavaScript memory. */
   writeCopy(name: string, privatePath: string): Promise<void>;
+  /** The reverse of `writeCopy`. The private file must not exist. */
+  readCopy(name: string, privatePath: string): Promise<void>;
   /** Succeeds when the file is already gone. */
   remove(name: string): Promise<void>;
   release(): Promise<void>;

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { ChosenFolder } from '../../src/ports/folders';
 
@@ -23,6 +23,11 @@ export function createFakeFolders(privateFolderPath: string) {
       writeText: (name, text) => write(name, Buffer.from(text)),
       writeCopy: async (name, path) =>
         write(name, await readFile(join(privateFolderPath, path))),
+      async readCopy(name, path) {
+        const bytes = contents.get(name);
+        if (released || !bytes) throw new Error(`Cannot read ${name}`);
+        await writeFile(join(privateFolderPath, path), bytes, { flag: 'wx' });
+      },
       remove: async name => void contents.delete(name),
       async release() {
         released = true;
