@@ -3,6 +3,7 @@ import type { NoteQuery, NoteSummary, Thumbnail } from '../model/listing';
 import type { Clip, Note, NoteContent, NoteHead } from '../model/note';
 import type { Reminder } from '../model/reminder';
 import type { Settings } from '../model/settings';
+import type { Transfer } from './transfer/Transfer';
 
 /** Where a page ended. Only the store reads it. */
 export type Cursor = readonly (string | number)[];
@@ -145,6 +146,7 @@ export interface NoteStore {
   readonly categories: Categories;
   readonly reminders: Reminders;
   readonly clips: Clips;
+  readonly transfer: Transfer;
   readonly upkeep: Upkeep;
   readonly settings: {
     get(): Promise<Settings>;

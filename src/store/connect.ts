@@ -14,12 +14,16 @@ export const PRAGMAS = [
 ];
 
 /** Opens a database and brings it up to date. One that is damaged or too new is never written to. */
-export async function connect(sql: Sql, path: string): Promise<Connection> {
+export async function connect(
+  sql: Sql,
+  path: string,
+  pragmas = PRAGMAS,
+): Promise<Connection> {
   let database: Database | undefined;
   try {
     database = await sql.open(path);
     const version = await versionOf(database);
-    for (const pragma of PRAGMAS) await database.query(pragma);
+    for (const pragma of pragmas) await database.query(pragma);
     if (version < MIGRATIONS.length) await migrate(database, version);
     return new Connection(database);
   } catch (error) {

@@ -6,6 +6,7 @@ import { ledgerChanges } from './clips';
 import type { Connection, Turn } from './Connection';
 import { derivedRows, settle } from './derived';
 import { commitErasure, eraseNotes } from './erase';
+import { lockChanges } from './locking';
 import type { Filing, Notes, Topic } from './NoteStore';
 import {
   bodyColumns,
@@ -13,7 +14,6 @@ import {
   filingColumns,
   isoOf,
   readHeads,
-  existing,
   readRows,
   titleColumns,
   toJson,
@@ -21,7 +21,6 @@ import {
 import { createSave } from './save';
 import { insertNote, LIST, updateNotes } from './statements';
 import { topicsOf } from './topics';
-import { dropVersion } from './versions';
 
 export function createNotes(
   connection: Connection,
@@ -65,20 +64,14 @@ export function createNotes(
     locked: boolean,
     clip?: Clip,
   ) {
-    const { row, head } = existing((await readHeads(turn, 'id = ?', id))[0]);
-    if (head.locked === locked && !clip) return;
-    const stored = await bodies.read(turn, row);
-    const body = clip && stored.type === 'audio' ? { ...stored, clip } : stored;
-    const columns = { locked, stale: false, ...bodyColumns(body, locked) };
-    const statements = [
-      ...bodies.delete(row),
-      dropVersion(id),
-      updateNotes(columns, 'k = ?', row.k),
-      ...bodies.insert(id, body, locked),
-      ...derivedRows(id, head.title, locked ? null : body),
-      ...ledgerChanges(row.clip_file, clipFileOf(body)),
-    ];
-    const topics = topicsOf([row], clipFileOf(body));
+    const { statements, topics } = await lockChanges(
+      turn,
+      bodies,
+      id,
+      locked,
+      clip,
+    );
+    if (statements.length === 0) return;
     if (locked) await commitErasure(turn, statements, topics);
     else await turn.commit(statements, topics);
   }

@@ -12,6 +12,7 @@ import { createNotes } from './notes';
 import type { NoteStore } from './NoteStore';
 import { createReminders } from './reminders';
 import { createSettings } from './settings';
+import { createTransfer } from './transfer';
 import { createUpkeep } from './upkeep';
 import { createVersions } from './versions';
 
@@ -31,13 +32,15 @@ export async function openStore({
   path = DATABASE_FILE,
 }: StoreOptions): Promise<NoteStore> {
   const connection = await connect(sql, path);
+  const bodies = new Bodies(sealer);
   return {
     listing: createListing(connection),
-    notes: createNotes(connection, new Bodies(sealer), clock),
+    notes: createNotes(connection, bodies, clock),
     versions: createVersions(connection, clock),
     categories: createCategories(connection, clock),
     reminders: createReminders(connection),
     clips: createClips(connection),
+    transfer: createTransfer({ connection, sql, bodies, clock }),
     upkeep: createUpkeep(connection, clock),
     settings: createSettings(connection),
     memo: key => createMemo(connection, key),
