@@ -1,10 +1,11 @@
+import { Mutex } from 'async-mutex';
 import fc from 'fast-check';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createAudio } from '../../src/audio';
 import { levelOf, outline, resample } from '../../src/audio/levels';
-import { plainVault } from '../../src/audio/vault';
+import { createPlainVault } from '../../src/audio/vault';
 import { createDrafts } from '../../src/editing/drafts';
 import { createI18n } from '../../src/i18n';
 import { clipPath } from '../../src/model/paths';
@@ -21,7 +22,7 @@ const { t } = createI18n('en');
 const rigs = [];
 
 /** The audio rules on a real store and real files, with one new audio note open. */
-async function setUp({ os = 'android', vault = plainVault } = {}) {
+async function setUp({ os = 'android', vault = {} } = {}) {
   const root = mkdtempSync(join(tmpdir(), 'audio-'));
   const files = createNodeFiles(root);
   const busy = new Set();
@@ -73,7 +74,8 @@ async function setUp({ os = 'android', vault = plainVault } = {}) {
         devices: phone,
         store,
         drafts,
-        vault,
+        vault: { ...createPlainVault(files), ...vault },
+        gate: new Mutex(),
         t,
       });
       const { recording } = audio;
@@ -554,7 +556,7 @@ describe.each(['android', 'ios'])('playback on %s', os => {
   ])('%s stops it where it was, and gives the file back', async (_, cut) => {
     const release = jest.fn();
     const borrow = async (_id, file) => ({ path: clipPath(file), release });
-    const player = await openPlayer({ ...plainVault, borrow });
+    const player = await openPlayer({ borrow });
     await player.playback.play();
     player.rig.phone.pass(3000);
     cut(player);

@@ -22,6 +22,7 @@ interface Needs {
   readonly store: NoteStore;
   readonly drafts: Drafts;
   readonly vault: ClipVault;
+  readonly gate: Mutex;
   readonly t: TFunction;
 }
 
@@ -40,7 +41,7 @@ export function createAudio(needs: Needs): Audio {
   const shared = { ...needs, clips: store.clips, notices, turn };
   const { rescue, recoverAll } = createRecovery(shared);
   const recording = new Recording({ ...shared, rescue });
-  const sweep = createSweeper(store.clips, files);
+  const sweep = createSweeper(store.clips, files, needs.gate);
   let recovered: Promise<void> | undefined;
 
   return {

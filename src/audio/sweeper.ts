@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import type { Mutex } from 'async-mutex';
 import { clipPath } from '../model/paths';
 import type { PrivateFiles } from '../ports/files';
 import type { Clips } from '../store/NoteStore';
@@ -7,9 +7,8 @@ import type { Clips } from '../store/NoteStore';
 export function createSweeper(
   clips: Clips,
   files: PrivateFiles,
+  gate: Mutex,
 ): () => Promise<void> {
-  const turn = new Mutex();
-
   async function sweep() {
     const gone: string[] = [];
     await Promise.allSettled(
@@ -21,5 +20,5 @@ export function createSweeper(
     if (gone.length > 0) await clips.forget(gone);
   }
 
-  return () => turn.runExclusive(sweep).catch(() => undefined);
+  return () => gate.runExclusive(sweep).catch(() => undefined);
 }

@@ -1,5 +1,6 @@
 import { joinBytes, type ByteSink, type ByteSource } from '../model/bytes';
 import type { PrivateFiles } from '../ports/files';
+import { StorageFull } from '../store/errors';
 
 const PIECE_BYTES = 1024 * 1024;
 
@@ -14,6 +15,15 @@ export interface Watch {
 
 export function stopIfCancelled(signal?: AbortSignal): void {
   if (signal?.aborted) throw new Cancelled('The user cancelled');
+}
+
+/** Refuses at once a job that would fill the disk before it failed. */
+export async function requireRoom(
+  files: PrivateFiles,
+  bytes: number,
+): Promise<void> {
+  if ((await files.freeBytes()) < bytes)
+    throw new StorageFull('There is no room for it');
 }
 
 export async function fileSource(

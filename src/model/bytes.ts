@@ -79,3 +79,8 @@ export class ByteReader {
     return piece;
   }
 }
+
+export function sourceOf(bytes: Uint8Array): ByteSource {
+  const pieces = [bytes];
+  return () => Promise.resolve(pieces.pop() ?? null);
+}

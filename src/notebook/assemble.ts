@@ -1,6 +1,9 @@
+import { Mutex } from 'async-mutex';
 import type { i18n } from 'i18next';
 import { createAudio, type Audio } from '../audio';
-import { plainVault, type ClipVault } from '../audio/vault';
+import { createPlainVault, type ClipVault } from '../audio/vault';
+import { createBackups, type Backups } from '../backup';
+import { openStaging, type OpenStaging } from '../backup/staging/staging';
 import { createCapture, type Capture } from '../capture/capture';
 import { createDrafts, type Drafts } from '../editing/drafts';
 import { createExporter, type Exporter } from '../export/exporter';
@@ -18,6 +21,10 @@ export interface Notebook {
   readonly store: NoteStore;
   readonly drafts: Drafts;
   readonly vault: ClipVault;
+  /** A backup, restore or import holds it. Whatever deletes clips, scrubs or changes the lock waits for it. */
+  readonly gate: Mutex;
+  readonly stage: OpenStaging;
+  readonly backups: Backups;
   readonly audio: Audio;
   readonly capture: Capture;
   readonly exporter: Exporter;
@@ -26,7 +33,7 @@ export interface Notebook {
 
 /** Starts no work of its own, because Android also runs it without a screen. */
 export async function assembleNotebook(services: Services): Promise<Notebook> {
-  const { alarms, clock, files, lifecycle, sql } = services;
+  const { alarms, clock, crypto, files, lifecycle, sql } = services;
   const i18n = wordingFor(services);
   const store = await openStore({ sql, clock });
   const drafts = createDrafts(store.notes, clock);
@@ -37,7 +44,9 @@ export async function assembleNotebook(services: Services): Promise<Notebook> {
     i18n,
     hideTitles: () => Promise.resolve(false),
   });
-  const vault = plainVault;
+  const vault = createPlainVault(files);
+  const gate = new Mutex();
+  const transfers = { clock, crypto, files, store, drafts, vault, gate };
   const audio = createAudio({
     devices: services.audio,
     clock,
@@ -46,6 +55,7 @@ export async function assembleNotebook(services: Services): Promise<Notebook> {
     store,
     drafts,
     vault,
+    gate,
     t: i18n.t,
   });
   const exporter = createExporter({
@@ -61,6 +71,9 @@ export async function assembleNotebook(services: Services): Promise<Notebook> {
     store,
     drafts,
     vault,
+    gate,
+    stage: origin => openStaging(transfers, origin),
+    backups: createBackups(transfers),
     audio,
     capture,
     exporter,

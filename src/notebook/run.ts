@@ -11,16 +11,21 @@ export function runNotebook({
   reminders,
   audio,
   capture,
+  gate,
 }: Notebook): () => void {
   const { clock, files, lifecycle } = services;
   // What cannot be removed now is tried again at the next launch.
-  emptyTempFolder(files).catch(() => undefined);
+  gate.runExclusive(() => emptyTempFolder(files)).catch(() => undefined);
   const stops = [
     lifecycle.subscribe(() => void drafts.flushAll()),
     reminders.start(lifecycle),
     audio.run(),
     capture.run(),
-    startScrubbing({ store, clock, busy: drafts.anyOpen }),
+    startScrubbing({
+      store,
+      clock,
+      busy: () => drafts.anyOpen() || gate.isLocked(),
+    }),
   ];
   return () => stops.forEach(stop => stop());
 }

@@ -15,3 +15,8 @@ export interface Folders {
   /** Null when the user cancels or the system refuses access. */
   choose(): Promise<ChosenFolder | null>;
 }
+
+/** For a failed write to any file, since the phone gives its own words and no code. */
+export function meansNoRoom(error: unknown): boolean {
+  return /ENOSPC|no space|enough space|out of space|quota/i.test(String(error));
+}

@@ -1,0 +1,87 @@
+import { utf8fromString } from '@exodus/bytes/utf8.js';
+import type { ClipStream } from '../audio/vault';
+import { sourceOf, type ByteSink } from '../model/bytes';
+import type { Category } from '../model/category';
+import type { Body, NoteHead } from '../model/note';
+import type { Settings } from '../model/settings';
+import type { Crypto } from '../ports/crypto';
+import { digesting } from './digest';
+import { ENTRIES, FORMAT, PAGE_LENGTH, ROOT, VERSION } from './format';
+import { Manifest } from './Manifest';
+import type { Summary } from './schemas';
+import { endTar, writeTarFile, type TarFile } from './tar/write';
+
+export class ArchiveWriter {
+  private readonly manifest = new Manifest();
+  private readonly lines: string[] = [];
+  private readonly recordings: TarFile[] = [];
+  private length = 0;
+  private pages = 0;
+
+  constructor(
+    private readonly crypto: Crypto,
+    private readonly sink: ByteSink,
+    private readonly summary: Summary,
+  ) {}
+
+  async start(
+    settings: Settings,
+    categories: readonly Category[],
+  ): Promise<void> {
+    const summary = { format: FORMAT, version: VERSION, ...this.summary };
+    await this.text(ENTRIES.summary, JSON.stringify(summary, null, 2));
+    await this.text(ENTRIES.settings, JSON.stringify(settings, null, 2));
+    await this.text(ENTRIES.categories, JSON.stringify(categories, null, 2));
+  }
+
+  /** An audio note that comes without a recording is written as having none. */
+  async note(
+    head: NoteHead,
+    body: Body,
+    recording: ClipStream | null,
+  ): Promise<void> {
+    if (body.type === 'audio') {
+      const file = `${head.id}.${recording?.extension}`;
+      const clip = recording && body.clip && { ...body.clip, file };
+      if (clip)
+        this.recordings.push({ ...recording, name: ENTRIES.recording(file) });
+      body = { ...body, clip };
+    }
+    const line = JSON.stringify({ ...head, type: undefined, body });
+    this.lines.push(line);
+    this.length += line.length;
+    if (this.length >= PAGE_LENGTH) await this.endPage();
+  }
+
+  async end(): Promise<void> {
+    if (this.lines.length > 0) await this.endPage();
+    await this.bytes(ENTRIES.checksums, this.manifest.bytes());
+    await endTar(this.sink);
+  }
+
+  private async endPage(): Promise<void> {
+    this.length = 0;
+    const lines = this.lines.splice(0).join(',\n');
+    await this.text(ENTRIES.page(++this.pages), `[\n${lines}\n]`);
+    for (const recording of this.recordings.splice(0))
+      await this.file(recording);
+  }
+
+  private text(name: string, text: string): Promise<void> {
+    return this.bytes(name, utf8fromString(`${text}\n`));
+  }
+
+  private bytes(name: string, bytes: Uint8Array): Promise<void> {
+    return this.file({ name, size: bytes.length, source: sourceOf(bytes) });
+  }
+
+  private async file(file: TarFile): Promise<void> {
+    const { source, digest } = digesting(this.crypto, file.source);
+    await writeTarFile(
+      this.sink,
+      { name: ROOT + file.name, size: file.size, source },
+      Date.parse(this.summary.createdAt),
+    );
+    this.manifest.add(file.name, await digest());
+  }
+}

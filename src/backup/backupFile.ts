@@ -1,0 +1,59 @@
+import { decryptFrom, unwrapFileKey } from '../encryption/age';
+import { isAge } from '../encryption/ageHeader';
+import { ByteReader, type ByteSource } from '../model/bytes';
+import type { Settings } from '../model/settings';
+import { ArchiveReader, type Receiver } from './ArchiveReader';
+import { NotABackup } from './faults';
+import { fileSource, type Watch } from './fileStreams';
+import { isBackup } from './format';
+import type { Needs } from './needs';
+import type { Summary } from './schemas';
+import { BLOCK } from './tar/header';
+
+type Parts = Pick<Needs, 'crypto' | 'files'>;
+
+/** A backup whose start has been read. It is decrypted as it is read, never onto the disk. */
+export interface BackupFile {
+  readonly summary: Summary;
+  /** Resolves only if the whole file is sound. */
+  read(watch: Watch, receiver?: Receiver): Promise<Partial<Settings>>;
+}
+
+export async function isEncrypted(
+  { files }: Parts,
+  path: string,
+): Promise<boolean> {
+  return isAge(await startOf(await fileSource(files, path)));
+}
+
+/** `passphrase` is null for a file that is not encrypted. */
+export async function openBackupFile(
+  { crypto, files }: Parts,
+  path: string,
+  passphrase: string | null,
+): Promise<BackupFile> {
+  const fileKey =
+    passphrase === null
+      ? null
+      : await unwrapFileKey(crypto, passphrase, await fileSource(files, path));
+
+  async function archive(watch?: Watch): Promise<ByteSource> {
+    const source = await fileSource(files, path, watch);
+    return fileKey ? decryptFrom(crypto, fileKey, source) : source;
+  }
+
+  if (fileKey && !isBackup(await startOf(await archive()))) {
+    throw new NotABackup('Something else was encrypted');
+  }
+  return {
+    summary: await new ArchiveReader(crypto, await archive()).summary(),
+    async read(watch, receiver) {
+      const reader = new ArchiveReader(crypto, await archive(watch));
+      return reader.content(await reader.summary(), receiver);
+    },
+  };
+}
+
+function startOf(source: ByteSource): Promise<Uint8Array> {
+  return new ByteReader(source).upTo(BLOCK);
+}

@@ -1,0 +1,45 @@
+import { extensionOf } from '../audio/vault';
+import type { ByteSource } from '../model/bytes';
+import type { Note } from '../model/note';
+import type { BackupFile } from './backupFile';
+import { stopIfCancelled, type Watch } from './fileStreams';
+import type { Needs } from './needs';
+import type { Tally } from './staging/arrival';
+import { openStaging, type Staging } from './staging/staging';
+
+/** Merges a backup into the notebook. On a failure nothing has changed. */
+export async function restore(
+  needs: Needs,
+  file: BackupFile,
+  watch: Watch = {},
+): Promise<Tally> {
+  const staging = await openStaging(needs, 'backup');
+  try {
+    const settings = await file.read(watch, {
+      category: category => staging.addCategory(category),
+      async note(note, recording) {
+        stopIfCancelled(watch.signal);
+        await staging.add(
+          recording ? await withClip(staging, note, recording) : note,
+        );
+      },
+    });
+    stopIfCancelled(watch.signal);
+    return await staging.commit(settings);
+  } finally {
+    await staging.close();
+  }
+}
+
+/** Of the name that the backup gives, only the extension is used. */
+async function withClip(
+  staging: Staging,
+  note: Note,
+  recording: ByteSource,
+): Promise<Note> {
+  const { body } = note;
+  if (body.type !== 'audio' || !body.clip) return note;
+  const extension = extensionOf(body.clip.file);
+  const { file } = await staging.addClip(note, extension, recording);
+  return { ...note, body: { ...body, clip: { ...body.clip, file } } };
+}
