@@ -8,6 +8,10 @@ const BOX =
   /^\s*(?:[-*+•]\s+)?(?:\[([ xX]?)\]|([☐☑☒])(?:\ufe0e|\ufe0f)?)(?:\s|$)/;
 const BULLET = /^\s*[-*•]\s+(?=\S)/;
 
+export function hasBox(line: string): boolean {
+  return BOX.test(line);
+}
+
 /** Reads "[x] a", "- [ ] a", "☑ a", "• a" and plain "a". */
 export function readLine(line: string): Line {
   const box = BOX.exec(line);
