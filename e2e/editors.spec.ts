@@ -92,6 +92,21 @@ test('with ticked items at the bottom, a drag stays within its group', async ({
   await expectItems(page, ['D', 'A', 'C', 'B']);
 });
 
+test('touching a handle in a scrolled list moves nothing, and the next drag lands true', async ({
+  page,
+}) => {
+  const lines = numbered(16);
+  await page.setViewportSize({ width: 390, height: 600 });
+  await startChecklist(page, lines);
+  const resting = await box(page, 'Item 12').boundingBox();
+  await button(page, 'Reorder Item 12').click({ delay: 200 });
+  expect(await box(page, 'Item 12').boundingBox()).toEqual(resting);
+  await page.mouse.wheel(0, -1000);
+  await expect(field(page, 'Title')).toBeInViewport({ ratio: 1 });
+  await dragBy(page, button(page, 'Reorder Item 1'), 0, 55);
+  await expectItems(page, ['Item 2', 'Item 1', ...lines.slice(2)]);
+});
+
 test('a swipe deletes a row, and Undo puts it back', async ({ page }) => {
   await startChecklist(page, ['Milk', 'Eggs', 'Bread']);
   await dragBy(page, items(page).nth(1), -30, 0);
