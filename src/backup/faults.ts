@@ -30,9 +30,16 @@ const FAULTS = [
   [NotReadBack, 'notReadBack'],
 ] as const;
 
-export type Fault = (typeof FAULTS)[number][1] | 'unknown';
+type Fault = (typeof FAULTS)[number][1] | 'unknown';
 
 export function faultOf(error: unknown): Fault {
   const known = FAULTS.find(([kind]) => error instanceof kind);
   return known?.[1] ?? (meansNoRoom(error) ? 'full' : 'unknown');
+}
+
+export function faultAmong<Known extends Fault>(
+  known: readonly Known[],
+  error: unknown,
+): Known | 'unknown' {
+  return known.find(fault => fault === faultOf(error)) ?? 'unknown';
 }

@@ -21,7 +21,8 @@ export async function readStatus(parts: Parts): Promise<BackupStatus> {
   const history = await read(parts);
   const { backedUpAt = null, dismissedAt = 0 } = history;
   const changedAt = await firstChange(parts, history);
-  if (changedAt === null) return { backedUpAt, overdue: false };
+  const empty = (await parts.store.transfer.firstChangeAfter(0)) === null;
+  if (changedAt === null || empty) return { backedUpAt, overdue: false };
   // Before the first backup the oldest note's creation tells, and that never moves.
   if (backedUpAt !== null && history.changedAt === undefined) {
     await Promise.allSettled([amend(parts, { changedAt })]);

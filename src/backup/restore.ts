@@ -7,24 +7,32 @@ import type { Needs } from './needs';
 import type { Tally } from './staging/arrival';
 import { openStaging, type Staging } from './staging/staging';
 
-/** Merges a backup into the notebook. On a failure nothing has changed. */
+const READING_SHARE = 0.95;
+
+/** Merges a backup into the notebook, or else changes nothing. Once its progress is 1 it cannot be cancelled. */
 export async function restore(
   needs: Needs,
   file: BackupFile,
   watch: Watch = {},
 ): Promise<Tally> {
+  const { signal, onProgress } = watch;
+  const reading = {
+    signal,
+    onProgress: (share: number) => onProgress?.(share * READING_SHARE),
+  };
   const staging = await openStaging(needs, 'backup');
   try {
-    const settings = await file.read(watch, {
+    const settings = await file.read(reading, {
       category: category => staging.addCategory(category),
       async note(note, recording) {
-        stopIfCancelled(watch.signal);
+        stopIfCancelled(signal);
         await staging.add(
           recording ? await withClip(staging, note, recording) : note,
         );
       },
     });
-    stopIfCancelled(watch.signal);
+    stopIfCancelled(signal);
+    onProgress?.(1);
     return await staging.commit(settings);
   } finally {
     await staging.close();
