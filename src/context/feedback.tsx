@@ -28,18 +28,26 @@ export interface Feedback {
   attempt: (task: () => Promise<unknown>) => Promise<boolean>;
 }
 
-interface Asked {
-  readonly id: string;
-  readonly question: Question;
+interface Posted {
   /** The overlays that were open at the time. */
   readonly over: readonly string[];
+}
+
+interface Notice extends Posted {
+  readonly message: string;
+  readonly action?: Action;
+}
+
+interface Asked extends Posted {
+  readonly id: string;
+  readonly question: Question;
   readonly resolve: (confirmed: boolean) => void;
 }
 
 interface Board {
   /** The open overlays, lowest first. */
   readonly overlays: readonly string[];
-  readonly notice: { message: string; action?: Action } | null;
+  readonly notice: Notice | null;
   readonly questions: readonly Asked[];
 }
 
@@ -55,7 +63,9 @@ export function useFeedback(): Feedback {
   const { t } = useTranslation();
   const board = useBoard();
   const toast: Feedback['toast'] = (message, action) =>
-    board.setState({ notice: { message, action } });
+    board.setState(({ overlays }) => ({
+      notice: { message, action, over: overlays },
+    }));
   return {
     toast,
     confirm: question =>
@@ -129,15 +139,17 @@ function OverlayOutlet(): ReactElement {
   return <Outlet overlay={id} />;
 }
 
-/** Draws the toast and the question if this overlay, or the app beneath them all, is topmost. */
+/** Draws what was posted while this overlay, or the app beneath them all, was topmost. */
 function Outlet({ overlay }: { overlay?: string }): ReactElement {
   const board = useBoard();
   const { overlays, notice, questions } = useStore(board);
   const [asked] = questions;
+  const isHere = ({ over }: Posted) =>
+    over.filter(id => overlays.includes(id)).at(-1) === overlay;
   const action = notice?.action;
   return (
     <>
-      {notice && overlays.at(-1) === overlay && (
+      {notice && isHere(notice) && (
         <Toast
           message={notice.message}
           edge={overlay ? 'top' : 'bottom'}
@@ -152,19 +164,18 @@ function Outlet({ overlay }: { overlay?: string }): ReactElement {
           }
         />
       )}
-      {asked &&
-        asked.over.filter(id => overlays.includes(id)).at(-1) === overlay && (
-          <ConfirmDialog
-            key={asked.id}
-            question={asked.question}
-            onAnswer={confirmed => {
-              board.setState(state => ({
-                questions: state.questions.slice(1),
-              }));
-              asked.resolve(confirmed);
-            }}
-          />
-        )}
+      {asked && isHere(asked) && (
+        <ConfirmDialog
+          key={asked.id}
+          question={asked.question}
+          onAnswer={confirmed => {
+            board.setState(state => ({
+              questions: state.questions.slice(1),
+            }));
+            asked.resolve(confirmed);
+          }}
+        />
+      )}
     </>
   );
 }
