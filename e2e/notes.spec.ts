@@ -174,3 +174,49 @@ for (const colorScheme of ['light', 'dark'] as const) {
     }
   });
 }
+
+test('a long list scrolls far down and back, with every row in its place', async ({
+  page,
+  phone,
+}) => {
+  test.slow();
+  await phone.press('Load 10,000 notes');
+  await page.setViewportSize({ width: 390, height: 2400 });
+  const list = page.getByTestId('note-list');
+  const rowAt = async (offset: number) => {
+    let words: string | undefined;
+    await expect(async () => {
+      words = await list.evaluate((element, top) => {
+        element.scrollTop = top;
+        if (element.scrollTop !== top) return undefined;
+        const { x, y } = element.getBoundingClientRect();
+        const [row] = [20, 40].flatMap(
+          depth =>
+            document
+              .elementFromPoint(x + 100, y + depth)
+              ?.closest('[data-testid=note-row]') ?? [],
+        );
+        return row?.textContent;
+      }, offset);
+      expect(words).toBeTruthy();
+    }).toPass({ intervals: [100] });
+    return words;
+  };
+
+  const offsets = Array.from({ length: 12 }, (_, step) => step * 3000);
+  const seen = new Map<number, string | undefined>();
+  for (const offset of offsets) seen.set(offset, await rowAt(offset));
+  for (const offset of [30_000, 24_000, 18_000, 6000, 0, 3000]) {
+    expect(await rowAt(offset), `the row at ${offset}`).toBe(seen.get(offset));
+  }
+});
+
+test('a category chosen on its tab is scrolled into view among the chips', async ({
+  page,
+  phone,
+}) => {
+  await phone.press('Load sample notebook');
+  await addCategory(page, 'Allotment and greenhouse plans');
+  await page.getByRole('button', { name: /^Work/ }).click();
+  await expect(choice(page, 'Work')).toBeInViewport({ ratio: 1 });
+});

@@ -288,3 +288,18 @@ describe('duplicate', () => {
     expect((await store.notes.get(copy.id)).body.text).toBe('secret');
   });
 });
+
+test('a selection offers Share only for one note with text', async () => {
+  const app = await launchWith([textNote('Plan', 'milk')]);
+  const offer = jest.spyOn(app.services.shareSheet, 'offer');
+  await addRecording(app);
+  await select('Plan');
+  await tap('More options', 'Share');
+  expect(offer).toHaveBeenCalledWith({
+    subject: 'Plan',
+    text: expect.stringContaining('milk'),
+  });
+  await select('Talk');
+  await tap('More options');
+  expect(screen.queryByText('Share')).toBeNull();
+});

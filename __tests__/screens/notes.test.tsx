@@ -309,3 +309,32 @@ describe('settings', () => {
     expect(services.systemSettings.opened).toEqual(['application']);
   });
 });
+
+test('however far the list is scrolled, it holds and rereads three pages', async () => {
+  const { store, ids } = await launchWith(numbered(400));
+  const list = () => screen.getByTestId('note-list');
+  const pagesHeld = () => [
+    ...new Set(
+      list()
+        .props.data.filter(slot => slot.note)
+        .map(slot => slot.page),
+    ),
+  ];
+  for (let page = 1; page < 10; page++) {
+    await fireEvent(list(), 'endReached');
+    await settle();
+  }
+  expect(list().props.data.map(slot => slot.id)).toEqual(ids);
+  expect(pagesHeld()).toEqual([0, 5, 6, 7]);
+
+  const page = jest.spyOn(store.listing, 'page');
+  await settle(() => store.notes.remove([ids[399]]));
+  expect(page).toHaveBeenCalledTimes(3);
+
+  await fireEvent(list(), 'viewableItemsChanged', {
+    viewableItems: [{ item: list().props.data[160] }],
+  });
+  await settle();
+  expect(pagesHeld()).toEqual([0, 2, 3, 4]);
+  expect(list().props.data.map(slot => slot.id)).toEqual(ids.slice(0, 250));
+});
