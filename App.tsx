@@ -8,6 +8,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Screen } from './src/components/Screen';
+import { BackupProvider } from './src/context/backup/board';
 import { ExportProvider } from './src/context/export';
 import { FeedbackProvider } from './src/context/feedback';
 import { NotebookProvider } from './src/context/NotebookProvider';
@@ -15,6 +16,7 @@ import { useOpening } from './src/context/opening';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { wordingFor } from './src/notebook/wording';
 import type { Services } from './src/ports/services';
+import { BackupDialogs } from './src/screens/backup/BackupDialogs';
 import { CrashGuard } from './src/screens/startup/CrashGuard';
 import { OpenFailedScreen } from './src/screens/startup/OpenFailedScreen';
 import { useTheme } from './src/theme';
@@ -59,7 +61,10 @@ function Notebook({ services }: Props): ReactElement {
         <NotebookProvider notebook={opening.notebook}>
           <CrashGuard>
             <ExportProvider>
-              <AppNavigator />
+              <BackupProvider>
+                <AppNavigator />
+                <BackupDialogs />
+              </BackupProvider>
             </ExportProvider>
           </CrashGuard>
         </NotebookProvider>
