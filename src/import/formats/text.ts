@@ -1,0 +1,50 @@
+import { createNamer } from '../../export/names';
+import { LIMITS } from '../../model/limits';
+import { stemOf } from '../entry';
+import type { FoundNote } from '../format';
+import { frontMatterOf } from './frontMatter';
+
+/** What an export adds to a name that is taken. */
+const COPY_NUMBER = / ?\(\d+\)$/;
+/** A name of this length may have been shortened to make room for that number. */
+const LONG_NAME = 40;
+
+/** Text or Markdown. Inside an archive, its folder is its notebook. */
+export function textNote(
+  name: string,
+  text: string,
+  untitled: readonly string[],
+): FoundNote {
+  const stem = stemOf(name).normalize('NFC');
+  const notebook = name
+    .split('/')
+    .slice(0, -1)
+    .findLast(folder => !/^\.*$/.test(folder));
+  const nameless = untitled.includes(stem.replace(COPY_NUMBER, ''));
+
+  // Our own export: the title, a blank line and the text, in a file named after the title.
+  const [first = ''] = text.split('\n', 1);
+  const exported =
+    text.startsWith('\n\n', first.length) &&
+    (first.trim() === '' ? nameless : isNamedAfter(stem, first));
+  if (exported) {
+    const body = text.slice(first.length + 2);
+    return { title: first, body, keepAsText: true, notebook };
+  }
+  const { title, ...described } = frontMatterOf(text);
+  return { ...described, title: title || (nameless ? '' : stem), notebook };
+}
+
+function isNamedAfter(stem: string, title: string): boolean {
+  if (title.length > LIMITS.title * 2) return false;
+  const expected = stemOf(createNamer([])(title, 'txt')).toLowerCase();
+  const given = stem.toLowerCase();
+  const original = given.replace(COPY_NUMBER, '');
+  return (
+    expected === given ||
+    expected === original ||
+    (original !== given &&
+      original.length >= LONG_NAME &&
+      expected.startsWith(original))
+  );
+}
