@@ -15,7 +15,7 @@ import {
   type Reason,
   type Remark,
 } from './remarks';
-import type { Scratch } from './Scratch';
+import type { Spool } from './Spool';
 
 const LONGEST_NAME = 160;
 const OPENING_WORDS = 40;
@@ -36,7 +36,7 @@ export interface ReadNote extends Pick<FoundNote, 'createdAt' | 'updatedAt'> {
 export interface Workshop {
   readonly now: number;
   readonly pace: Pace;
-  readonly scratch: Scratch;
+  readonly spool: Spool;
   readonly sql: Sql;
   /** The names that our exports give to notes without a title. */
   readonly untitled: readonly string[];

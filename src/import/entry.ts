@@ -34,7 +34,9 @@ export function isPicture(nameOrType: string): boolean {
 }
 
 export function isSound(nameOrType: string): boolean {
-  return /^audio\/|\.(3gp|aac|amr|flac|m4a|mp3|og[ag]|opus|wav)$/i.test(nameOrType);
+  return /^audio\/|\.(3gp|aac|amr|flac|m4a|mp3|og[ag]|opus|wav)$/i.test(
+    nameOrType,
+  );
 }
 
 export function startOf(entry: Entry): Promise<Uint8Array> {

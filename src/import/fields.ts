@@ -30,7 +30,7 @@ export const flag = lenient(
   value =>
     value === true ||
     value === 1 ||
-    (typeof value === "string" && /^(true|yes|1)$/i.test(value)),
+    (typeof value === 'string' && /^(true|yes|1)$/i.test(value)),
 );
 
 export const records = list(v.unknown());

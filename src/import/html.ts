@@ -54,7 +54,10 @@ export function readHtml(
     if (UNSEEN.has(name) || special?.(name, attributes, lines)) {
       return enter('hidden');
     }
-    if (name === 'pre' || /-en-codeblock:\s*true/.test(attributes.style ?? '')) {
+    if (
+      name === 'pre' ||
+      /-en-codeblock:\s*true/.test(attributes.style ?? '')
+    ) {
       return enter('verbatim');
     }
     switch (name) {

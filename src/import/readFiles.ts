@@ -45,7 +45,7 @@ export async function readFiles(
 async function readArchive(file: StoredEntry, reading: Reading) {
   const { notes, remarks } = reading;
   const before = remarks.length;
-  const entries = await entriesOf(file, reading.workshop.scratch);
+  const entries = await entriesOf(file, reading.workshop.spool);
   checkNoteCount(entries.filter(({ name }) => /\.json$/i.test(name)).length);
   await readBundle(new Bundle(entries), reading, 'archived');
   if (reading.notes > notes) return;

@@ -3,7 +3,7 @@ import { readTar } from '../../backup/tar/read';
 import { pipe } from '../../model/bytes';
 import { startOf, type Entry, type StoredEntry } from '../entry';
 import { checkFileSize, checkNoteCount, Refused } from '../remarks';
-import type { Scratch } from '../Scratch';
+import type { Spool } from '../Spool';
 import { inflated } from './inflate';
 import { isZip, listZip } from './zip';
 
@@ -21,7 +21,7 @@ export function isArchive(start: Uint8Array): boolean {
 /** The files in a zip, a tar or a gzipped tar. */
 export async function entriesOf(
   file: StoredEntry,
-  scratch: Scratch,
+  spool: Spool,
 ): Promise<Entry[]> {
   const entries: Entry[] = [];
   let count = 0;
@@ -37,7 +37,7 @@ export async function entriesOf(
 
   const start = await startOf(file);
   if (isZip(start)) await listZip(file, found);
-  else await listTar(isGzip(start) ? gunzipped(file) : file, scratch, found);
+  else await listTar(isGzip(start) ? gunzipped(file) : file, spool, found);
   return entries;
 }
 
@@ -52,11 +52,11 @@ function gunzipped(file: Entry): Entry {
 /** A tar can only be read from its start, so its contents go to a file that can be read anywhere. */
 async function listTar(
   file: Entry,
-  scratch: Scratch,
+  spool: Spool,
   found: (entry: Entry) => void,
 ): Promise<void> {
   if (!isTar(await startOf(file))) throw new Refused({ key: 'unknown' });
-  const contents: StoredEntry = await scratch.write(file.name, async sink => {
+  const contents: StoredEntry = await spool.write(file.name, async sink => {
     const append = { write: sink.write, end: () => Promise.resolve() };
     let written = 0;
     for await (const { name, kind, size, source } of readTar(file.open())) {

@@ -3,6 +3,7 @@ import { Embedded } from '../Embedded';
 import { stemOf } from '../entry';
 import { momentOf } from '../fields';
 import type { Attachment, Format, FoundNote } from '../format';
+import { grouped } from '../grouped';
 import { readHtml } from '../html';
 import { childrenOf, readXml, rootOf, valueOf, type XmlElement } from '../xml';
 

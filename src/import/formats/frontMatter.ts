@@ -57,7 +57,9 @@ function flagOf(node: unknown): boolean {
 /** A bare number could be a year, or a count of anything. */
 function dateOf(node: unknown): number | undefined {
   const words = wordsOf(node) ?? '';
-  return /^\d{4}(\D\d\d\D|\d{4}(T|$))/.test(words) ? momentOf(words) : undefined;
+  return /^\d{4}(\D\d\d\D|\d{4}(T|$))/.test(words)
+    ? momentOf(words)
+    : undefined;
 }
 
 function labelsOf(node: unknown): string[] | undefined {

@@ -1,17 +1,10 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import {
-  isPicture,
-  isSound,
-  startOf,
-  stemOf,
-  textOf,
-  type Entry,
-} from '../entry';
+import { isPicture, isSound, startOf, textOf, type Entry } from '../entry';
 import { jsonIn } from '../fields';
 import type { FoundNote } from '../format';
 import { recordingIn } from '../recordings';
 import { Refused } from '../remarks';
-import { textNote } from './text';
+import { textNote, titleFromName } from './text';
 
 /** Markup and documents, which would come in as their source. */
 const NOT_PROSE = /^\s*(<|\{|\[\s*[{\]]|%PDF)/;
@@ -30,7 +23,8 @@ export async function looseNote(
   if (!isTextName(name)) {
     if (isPicture(name)) throw new Refused({ key: 'image' });
     if (await recordingIn(entry)) {
-      return { title: stemOf(name), body: '', attachments: [{ name, entry }] };
+      const title = titleFromName(name, untitled);
+      return { title, body: '', attachments: [{ name, entry }] };
     }
     if (isSound(name)) throw new Refused({ key: 'recording' });
     if (/\.(json|enex)$/i.test(name)) {

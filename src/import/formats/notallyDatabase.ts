@@ -19,9 +19,9 @@ export const notallyDatabase: Format = {
     start.startsWith('SQLite format 3\0') ||
     /(^|\/)NotallyDatabase$/i.test(entry.name),
   async read(file, reading) {
-    const { scratch, sql } = reading.workshop;
+    const { spool, sql } = reading.workshop;
     const { entry } = file;
-    const copy = await scratch.write(entry.name, sink => unlogged(entry, sink));
+    const copy = await spool.write(entry.name, sink => unlogged(entry, sink));
     const database = await sql.open(copy.path).catch(asDamage);
     try {
       await readRows(

@@ -15,7 +15,7 @@ import {
 import type { Format, FoundNote } from '../format';
 import { readHtml } from '../html';
 import { Refused } from '../remarks';
-import type { Scratch } from '../Scratch';
+import type { Spool } from '../Spool';
 
 type Content = Pick<FoundNote, 'body' | 'attachments'>;
 
@@ -59,9 +59,13 @@ export const friendlyExport: Format = {
     reading.addOne(entry.name, async () => {
       const [, folder, kind = '', title = ''] = EXPORTED.exec(entry.name) ?? [];
       const content = start.startsWith('PK\x03\x04')
-        ? await illustrated(entry, reading.workshop.scratch)
+        ? await illustrated(entry, reading.workshop.spool)
         : await contentOf(kind.toLowerCase(), () => textOf(entry), entry);
-      return { ...content, title, notebook: folder === 'default' ? '' : folder };
+      return {
+        ...content,
+        title,
+        notebook: folder === 'default' ? '' : folder,
+      };
     }),
 };
 
@@ -95,21 +99,25 @@ export const friendlyBackup: Format = {
         .map(({ name, content }) => [baseNameOf(name), content]),
     );
 
-    return reading.addEach(entry.name, table('notes', v.unknown()), async row => {
-      const note = v.parse(noteSchema, row);
-      const name = baseNameOf(note.content);
-      const sound = new Embedded().add(sounds.get(name) ?? '').entry(name);
-      const kind = KINDS[Number(note.type)];
-      return {
-        ...(await contentOf(kind, () => note.content, sound)),
-        title: note.name,
-        notebook: categories.get(note.category),
-        updatedAt: note.last_modified,
-        pinned: note.pinned,
-        trashed: note.in_trash,
-        remarks: reminded.has(note._id) ? ['reminder'] : [],
-      };
-    });
+    return reading.addEach(
+      entry.name,
+      table('notes', v.unknown()),
+      async row => {
+        const note = v.parse(noteSchema, row);
+        const name = baseNameOf(note.content);
+        const sound = new Embedded().add(sounds.get(name) ?? '').entry(name);
+        const kind = KINDS[Number(note.type)];
+        return {
+          ...(await contentOf(kind, () => note.content, sound)),
+          title: note.name,
+          notebook: categories.get(note.category),
+          updatedAt: note.last_modified,
+          pinned: note.pinned,
+          trashed: note.in_trash,
+          remarks: reminded.has(note._id) ? ['reminder'] : [],
+        };
+      },
+    );
   },
 };
 
@@ -137,9 +145,9 @@ async function contentOf(
 }
 
 /** A text note with pictures is a zip of its own. */
-async function illustrated(entry: Entry, scratch: Scratch): Promise<Content> {
-  const zip = await scratch.write(entry.name, sink => pipe(entry.open(), sink));
-  const entries = await entriesOf(zip, scratch);
+async function illustrated(entry: Entry, spool: Spool): Promise<Content> {
+  const zip = await spool.write(entry.name, sink => pipe(entry.open(), sink));
+  const entries = await entriesOf(zip, spool);
   const words = entries.find(({ name }) => /(^|\/)text\.txt$/i.test(name));
   if (!words) throw new DataDamaged('The note has no text');
   return {

@@ -15,30 +15,38 @@ export function textNote(
   text: string,
   untitled: readonly string[],
 ): FoundNote {
-  const stem = stemOf(name).normalize('NFC');
+  const named = titleFromName(name, untitled);
   const notebook = name
     .split('/')
     .slice(0, -1)
-    .findLast(folder => !/^\.*$/.test(folder));
-  const nameless = untitled.includes(stem.replace(COPY_NUMBER, ''));
+    .filter(folder => !/^\.*$/.test(folder))
+    .at(-1);
 
   // Our own export: the title, a blank line and the text, in a file named after the title.
   const [first = ''] = text.split('\n', 1);
   const exported =
     text.startsWith('\n\n', first.length) &&
-    (first.trim() === '' ? nameless : isNamedAfter(stem, first));
+    (first.trim() === '' ? named === '' : isNamedAfter(name, first));
   if (exported) {
     const body = text.slice(first.length + 2);
     return { title: first, body, keepAsText: true, notebook };
   }
   const { title, ...described } = frontMatterOf(text);
-  return { ...described, title: title || (nameless ? '' : stem), notebook };
+  return { ...described, title: title || named, notebook };
 }
 
-function isNamedAfter(stem: string, title: string): boolean {
+export function titleFromName(
+  name: string,
+  untitled: readonly string[],
+): string {
+  const stem = stemOf(name).normalize('NFC');
+  return untitled.includes(stem.replace(COPY_NUMBER, '')) ? '' : stem;
+}
+
+function isNamedAfter(name: string, title: string): boolean {
   if (title.length > LIMITS.title * 2) return false;
   const expected = stemOf(createNamer([])(title, 'txt')).toLowerCase();
-  const given = stem.toLowerCase();
+  const given = stemOf(name).normalize('NFC').toLowerCase();
   const original = given.replace(COPY_NUMBER, '');
   return (
     expected === given ||

@@ -1,0 +1,58 @@
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import { digestOf } from '../backup/digest';
+import { newId } from '../model/id';
+import type { NoteHead } from '../model/note';
+import type { Crypto } from '../ports/crypto';
+import type { ReadNote } from './Reading';
+
+const UUID_PARTS = /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/;
+
+/**
+ * Gives a note the same id at every import, so that it is known again after an edit.
+ * No word of the body goes into the id, which would let a locked note's text be guessed.
+ */
+export class Origins {
+  private readonly stored: ReadonlyMap<string, NoteHead>;
+  private readonly seen = new Map<string, number>();
+
+  constructor(
+    private readonly crypto: Crypto,
+    stored: readonly NoteHead[],
+  ) {
+    this.stored = new Map(stored.map(head => [head.id, head]));
+  }
+
+  /** Null when the note came in before, and has been edited or locked since. */
+  idFor(note: ReadNote): string | null {
+    const { title, createdAt, updatedAt, body } = note;
+    const origin = JSON.stringify([title, createdAt, updatedAt, sizeOf(body)]);
+    const repeat = this.seen.get(origin) ?? 0;
+    this.seen.set(origin, repeat + 1);
+    const id = digestOf(
+      this.crypto,
+      utf8fromStringLoose(origin + repeat),
+    ).replace(UUID_PARTS, '$1-$2-8$3-8$4-$5');
+
+    const earlier = this.stored.get(id);
+    if (!earlier) return id;
+    const cameAs = updatedAt ?? Date.parse(earlier.createdAt);
+    const edited = Date.parse(earlier.updatedAt) !== cameAs;
+    // An untouched note is left to the staging, which compares it word for word.
+    return earlier.locked || (edited && !earlier.trashedAt) ? null : newId();
+  }
+}
+
+function sizeOf(body: ReadNote['body']): unknown[] {
+  switch (body.type) {
+    case 'text':
+      return [body.type, body.text.length];
+    case 'checklist':
+      return [
+        body.type,
+        body.items.reduce((sum, { text }) => sum + text.length + 1, 0),
+        body.items.filter(item => item.checked).length,
+      ];
+    case 'audio':
+      return [body.type, body.entry.size];
+  }
+}
