@@ -37,7 +37,10 @@ export function fit(note: FoundNote): Fitted {
   const tail = [...links, tagLine].filter(Boolean).map(cleanText);
 
   if (typeof body === 'string') {
-    const whole = [...lead, body, tail.join('\n')].filter(Boolean).join('\n\n');
+    const prose = tail.length > 0 ? body.trimEnd() : body;
+    const whole = [...lead, prose, tail.join('\n')]
+      .filter(Boolean)
+      .join('\n\n');
     const bodies = splitText(whole, LIMITS.text).map(
       text => ({ type: 'text', text }) as const,
     );

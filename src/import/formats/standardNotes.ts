@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { flag, hasAny, list, moment, text } from '../fields';
+import { writeLines } from '../../model/checklistLines';
+import { flag, hasAny, jsonIn, list, moment, text } from '../fields';
 import type { Format, FoundNote } from '../format';
 import { grouped } from '../grouped';
 import { readHtml } from '../html';
@@ -42,6 +43,15 @@ const noteSchema = v.object({
   }),
 });
 
+const taskGroupsSchema = v.object({
+  groups: v.array(
+    v.object({
+      name: text,
+      tasks: v.array(v.object({ description: text, completed: flag })),
+    }),
+  ),
+});
+
 export const standardNotes: Format = {
   app: 'Standard Notes',
   copies: /(^|\/)Items\//i,
@@ -79,24 +89,37 @@ function noteOf(
   labels: ReadonlyMap<string, string[]>,
 ): FoundNote {
   const state = content.appData?.[APP_DATA];
-  // Notes from before there were types say only by their text which editor wrote them.
-  const type = content.noteType || 'unknown';
-  const html =
-    type === 'rich-text' ||
-    (type === 'unknown' && /^<(p|div|h\d|ul|ol)[ >]/.test(content.text));
-  const rich = html
-    ? readHtml(content.text)
-    : /^(super|unknown)$/.test(type) && readSuperNote(content.text);
+  const { text: body, pictures } = plainOf(content.text, content.noteType);
   return {
     title: content.title,
-    body: rich ? rich.text : content.text,
+    body,
     labels: labels.get(uuid),
     createdAt: created_at,
     updatedAt: state?.client_updated_at ?? updated_at,
     pinned: content.pinned || state?.pinned,
     archived: content.archived || state?.archived,
     trashed: content.trashed,
-    attachments: rich ? rich.pictures : [],
+    attachments: pictures,
     remarks: content.protected ? ['unlocked'] : [],
   };
+}
+
+/** Notes from before there were types say only by their text which editor wrote them. */
+function plainOf(source: string, type: string): ReturnType<typeof readHtml> {
+  const asItIs = { text: source, pictures: [] };
+  if (/^(plain-text|markdown|code)$/.test(type)) return asItIs;
+  if (type === 'rich-text' || /^<(p|div|h\d|ul|ol)[ >]/.test(source)) {
+    return readHtml(source);
+  }
+  const json = jsonIn(source);
+  const parsed = v.safeParse(taskGroupsSchema, json);
+  if (!parsed.success) return readSuperNote(json) ?? asItIs;
+  const { groups } = parsed.output;
+  const parts = groups.map(({ name, tasks }) => {
+    const lines = writeLines(
+      tasks.map(task => ({ text: task.description, checked: task.completed })),
+    );
+    return groups.length > 1 ? `${name}\n${lines}` : lines;
+  });
+  return { text: parts.join('\n\n'), pictures: [] };
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { DataDamaged } from '../../model/bytes';
-import { flag, jsonIn, records, text } from '../fields';
+import { flag, records, text } from '../fields';
 import type { Attachment } from '../format';
 import { Lines } from '../Lines';
 
@@ -17,11 +17,10 @@ const nodeSchema = v.object({
   children: records,
 });
 
-/** Flattens the tree that the "Super" editor saves. Null if the text is no such tree. */
+/** Flattens the tree that the "Super" editor saves. Null for anything else. */
 export function readSuperNote(
-  source: string,
+  tree: unknown,
 ): { text: string; pictures: Attachment[] } | null {
-  const tree = jsonIn(source);
   if (!v.is(treeSchema, tree)) return null;
   const lines = new Lines();
   const pictures: Attachment[] = [];

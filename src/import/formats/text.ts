@@ -16,11 +16,9 @@ export function textNote(
   untitled: readonly string[],
 ): FoundNote {
   const named = titleFromName(name, untitled);
-  const notebook = name
-    .split('/')
-    .slice(0, -1)
-    .filter(folder => !/^\.*$/.test(folder))
-    .at(-1);
+  const folder = name.split('/').at(-2)?.replace(/^\.+$/, '') ?? '';
+  // A longer name is that of a whole export, with its date and time.
+  const notebook = folder.length > LIMITS.categoryName ? '' : folder;
 
   // Our own export: the title, a blank line and the text, in a file named after the title.
   const [first = ''] = text.split('\n', 1);
