@@ -1,3 +1,4 @@
+import { utf8toString } from '@exodus/bytes/utf8.js';
 import { ByteReader, DataDamaged, type ByteSink } from '../../model/bytes';
 import type { Database } from '../../ports/sql';
 import type { Entry } from '../entry';
@@ -51,7 +52,12 @@ async function readRows(
   reading: Reading,
 ): Promise<void> {
   const columns = await storedColumns(query);
-  const size = columns.map(name => `ifnull(length(${name}), 0)`).join(' + ');
+  // Read as text, a value would end at its first NUL, and damage would go unseen.
+  const asBytes = (name: string) => `CAST(nullif(${name}, '') AS BLOB)`;
+  const fields = columns.map(name => `${asBytes(name)} AS ${name}`).join();
+  const size = columns
+    .map(name => `ifnull(length(${asBytes(name)}), 0)`)
+    .join(' + ');
   const [{ count, largest } = { count: 0, largest: 0 }] = await query<{
     count: number;
     largest: number;
@@ -63,13 +69,15 @@ async function readRows(
   let last = Number.MIN_SAFE_INTEGER;
   for (let done = 0; done < count; done += limit) {
     const rows = await query<{ position: number }>(
-      `SELECT rowid AS position, ${columns.join(', ')} FROM BaseNote
+      `SELECT rowid AS position, ${fields} FROM BaseNote
        WHERE rowid > ? ORDER BY rowid LIMIT ?`,
       [last, limit],
     );
     last = rows.at(-1)?.position ?? last;
     await reading.workshop.pace.part(rows.length / count, () =>
-      reading.addEach(entry.name, rows, row => notallyNote(row, bundle)),
+      reading.addEach(entry.name, rows, ({ position, ...row }) =>
+        notallyNote(decoded(row), bundle),
+      ),
     );
   }
 }
@@ -81,16 +89,29 @@ async function storedColumns(query: Database['query']): Promise<string[]> {
   await query('PRAGMA query_only = ON');
   const [table] = await query<{ type: string }>('PRAGMA table_list(BaseNote)');
   if (table?.type !== 'table') throw new Refused({ key: 'unknown' });
-  const found = await query<{ name: string; hidden: number }>(
-    'PRAGMA table_xinfo(BaseNote)',
+  const found = await query<{ name: string | null; hidden: number }>(
+    `SELECT value AS name, hidden FROM pragma_table_xinfo('BaseNote')
+     LEFT JOIN json_each(?) ON value = name`,
+    [JSON.stringify(NOTALLY_COLUMNS)],
   );
-  const columns = NOTALLY_COLUMNS.filter(wanted =>
-    found.some(({ name }) => name === wanted),
-  );
+  const columns = found.flatMap(({ name }) => name ?? []);
   if (found.some(({ hidden }) => hidden) || !columns.includes('body')) {
     throw new Refused({ key: 'unknown' });
   }
   return columns;
+}
+
+function decoded(row: Record<string, ArrayBuffer | null>): unknown {
+  try {
+    return Object.fromEntries(
+      Object.entries(row).map(([column, bytes]) => [
+        column,
+        bytes && utf8toString(new Uint8Array(bytes)),
+      ]),
+    );
+  } catch (error) {
+    return asDamage(error);
+  }
 }
 
 function asDamage(cause: unknown): never {

@@ -1,0 +1,295 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { screen } from '@testing-library/react-native';
+import { createFilePicker } from '../../src/phone/filePicker';
+import { settle } from '../../test/app';
+import {
+  DUE,
+  EDITED,
+  keepNote,
+  MADE,
+  mp4Of,
+  SAMPLES,
+  takeout,
+  zipOf,
+} from '../../test/import/samples';
+import { launchWith, tap, textNote, titles } from '../../test/lists';
+
+const SLOW = { timeout: 60_000 };
+const see = (text: string | RegExp) => screen.findByText(text, {}, SLOW);
+
+async function openImport(notes = [], settings = {}) {
+  const app = await launchWith(notes, settings);
+  await tap('Settings', /Restore or import/);
+  const filesIn = folder => readdirSync(join(app.phone.folder, folder));
+  return {
+    ...app,
+    filesIn,
+    stored: () => app.store.transfer.outlines(),
+    async choose(files) {
+      app.services.filePicker.offered = files;
+      await tap(/^Choose (other )?files/);
+    },
+    expectTidy() {
+      expect(filesIn('tmp')).toEqual([]);
+      expect(app.services.filePicker.held).toBe(0);
+      expect(app.gate.isLocked()).toBe(false);
+      expect(app.services.audio.screenKeptOn).toBe(false);
+    },
+  };
+}
+
+async function accept(notes: string) {
+  await see(`Import ${notes}`);
+  await tap(`Import ${notes}`);
+  await see(`Imported ${notes}`);
+}
+
+test('shows what was found and left out, and writes only when told to', async () => {
+  const { choose, stored, store, expectTidy } = await openImport();
+  const garden = await store.categories.add({
+    name: 'garden',
+    color: '#6A9150',
+  });
+  await choose({ 'takeout.zip': zipOf(takeout()) });
+
+  await see('Found 3 new notes');
+  await see('From Google Keep');
+  await see('• Seeds – bed.jpeg');
+  await see(/In the trash of the other app.*"Keep deleted/);
+  await see('• Weeds');
+  expect(await stored()).toEqual([]);
+
+  await accept('3 notes');
+  expect(await stored()).toMatchObject([
+    {
+      title: 'Seeds',
+      pinned: true,
+      categoryId: garden.id,
+      createdAt: new Date(MADE).toISOString(),
+      updatedAt: new Date(EDITED).toISOString(),
+    },
+    { title: 'Tools', type: 'checklist' },
+    { title: '.old', archived: true },
+  ]);
+  expectTidy();
+  await tap('Show notes');
+  expect(titles()).toEqual(['Seeds', 'Tools']);
+});
+
+test('a second import adds nothing, even after edits, but takes a file that has changed', async () => {
+  const { choose, stored, store, services } = await openImport([], {
+    keepDeleted: true,
+  });
+  const twin = JSON.stringify(keepNote({ textContent: 'same' }));
+  const files = {
+    'takeout.zip': zipOf(takeout()),
+    '1.json': twin,
+    '2.json': twin,
+    'Plan.txt': 'rest',
+    'Door.txt': '1234',
+  };
+  await choose(files);
+  await see('Of these, in the trash');
+  await accept('8 notes');
+
+  await settle(() => services.clock.advance(1000));
+  for (const { id, title } of await stored()) {
+    if (title !== 'Seeds' && title !== 'Plan') continue;
+    const before = await store.notes.get(id);
+    await settle(() =>
+      store.notes.save({ id, before, after: textNote('Mine', 'now') }),
+    );
+  }
+  await choose(files);
+  await see('You already have these 8 notes.');
+  expect(await stored()).toHaveLength(8);
+
+  await choose({ ...files, 'Door.txt': '5678' });
+  await accept('1 note');
+  await choose({ 'Door.txt': '5678' });
+  await see('Nothing new to import');
+});
+
+test('finding nothing is not called success', async () => {
+  const { choose, expectTidy } = await openImport();
+  await choose({});
+  await see('Bring your notes here');
+  await choose({
+    'photos.zip': zipOf({ 'Takeout/a.jpg': 'picture' }),
+    'cloud.txt': new Error('Offline'),
+  });
+  await see('No notes to import');
+  await see('No notes were found in it.');
+  await see(/^Couldn't be opened/);
+  expect(screen.queryByText(/^Imported/)).toBeNull();
+  expectTidy();
+});
+
+test('a 20 MB text file is split with a message, and the list still opens', async () => {
+  const { choose } = await openImport([textNote('Mine', '', { pinned: true })]);
+  await choose({ 'Log.txt': `${'x'.repeat(99)}\n`.repeat(200_000) });
+  await see('Too long for one note, so split into several.');
+  await accept('200 notes');
+  await tap('Show notes');
+  expect(titles().slice(0, 3)).toEqual(['Mine', 'Log (1/200)', 'Log (2/200)']);
+});
+
+test('a recording keeps its bytes and true extension, and a reminder is armed', async () => {
+  const { choose, services, filesIn, phone, stored, expectTidy } =
+    await openImport();
+  const files = { 'backup.zip': zipOf(SAMPLES.quillpad.contents()) };
+  services.audio.durationOf = async () => null;
+  await choose(files);
+  await see(/^Only AAC recordings that this phone can play/);
+  await accept('2 notes');
+  expect(filesIn('audio')).toEqual([]);
+
+  services.audio.durationOf = async () => 4000;
+  await choose(files);
+  await accept('1 note');
+  const [clip] = filesIn('audio');
+  expect(clip).toMatch(/\.m4a$/);
+  expect(readFileSync(join(phone.folder, 'audio', clip))).toEqual(
+    Buffer.from(mp4Of()),
+  );
+  expect((await stored()).at(-1)).toMatchObject({
+    type: 'audio',
+    title: 'Talk',
+  });
+  expect(await services.alarms.pending()).toMatchObject([
+    { at: DUE, title: 'Talk' },
+  ]);
+  expectTidy();
+});
+
+test('Cancel while reading, Cancel at the preview and Back all change nothing', async () => {
+  const { choose, services, stored, store, expectTidy } = await openImport();
+  const files = { 'takeout.zip': zipOf(takeout()) };
+  const release = services.sql.hold(/settings/);
+  await choose(files);
+  await see('Reading your files');
+  expect(services.audio.screenKeptOn).toBe(true);
+  await tap('Cancel');
+  await settle(release);
+  await see('Bring your notes here');
+  expectTidy();
+
+  for (const way of ['Cancel', 'Back']) {
+    await choose(files);
+    await see('Found 3 new notes');
+    await tap(way);
+    expectTidy();
+  }
+  expect(await stored()).toEqual([]);
+  expect(await store.categories.all()).toEqual([]);
+});
+
+test('a full disk and too many notes each get their own message', async () => {
+  const { choose, services, stored, expectTidy } = await openImport();
+  services.files.room = 2;
+  await choose({ 'a.txt': 'milk' });
+  await see(/isn't enough room/);
+
+  services.files.room = Number.MAX_SAFE_INTEGER;
+  await choose({ 'a.txt': 'milk' });
+  await see('Import 1 note');
+  services.sql.full = true;
+  await tap('Import 1 note');
+  await see(/isn't enough room/);
+
+  services.sql.full = false;
+  await choose({
+    'notes.json': JSON.stringify({ activeNotes: Array(100_001).fill({}) }),
+  });
+  await see(/^There are more than 100,000 notes/);
+  expect(await stored()).toEqual([]);
+  expectTidy();
+});
+
+test('every left-out file can be seen', async () => {
+  const { choose } = await openImport();
+  await choose(
+    Object.fromEntries([...'abcdefg'].map(name => [`${name}.png`, 'picture'])),
+  );
+  await see('No notes to import');
+  expect(screen.queryByText(/g\.png/)).toBeNull();
+  await tap('Show 2 more');
+  await see(/g\.png/);
+});
+
+test('our own backup is restored, whatever its name', async () => {
+  const { choose, backups, services, store, ids, expectTidy } =
+    await openImport([textNote('Kept', 'safe')]);
+  await settle(async () =>
+    backups.backUp({
+      folder: await services.folders.choose(),
+      passphrase: null,
+    }),
+  );
+  await settle(() => store.notes.remove(ids));
+  const [backup] = services.folders.contents.values();
+
+  await choose({ 'notes.txt': backup, 'a.txt': 'milk' });
+  await see(/Choose it on its own/);
+  await tap('Cancel');
+
+  await choose({ 'notes.txt': backup });
+  await see('OK');
+  await tap('OK');
+  await see('Kept');
+  expectTidy();
+});
+
+describe("the phone's picker", () => {
+  function pickerOn(os, pick) {
+    const FileSystem = {
+      cp: jest.fn(),
+      mv: jest.fn(),
+      unlink: jest.fn(),
+      exists: async () => true,
+    };
+    const picker = {
+      pick,
+      errorCodes: { OPERATION_CANCELED: 'cancelled' },
+      isErrorWithCode: error => 'code' in error,
+    };
+    return {
+      ...FileSystem,
+      ...createFilePicker({
+        picker,
+        fileAccess: { FileSystem },
+        os,
+        root: '/notebook',
+      }),
+    };
+  }
+
+  test.each([
+    ['android', 'cp', 'mv', 0],
+    ['ios', 'mv', 'cp', 1],
+  ])(
+    "on %s removes only a copy, never the user's file",
+    async (os, used, unused, removed) => {
+      const pick = jest.fn(async () => [{ uri: 'uri', name: '../a.txt' }]);
+      const phone = pickerOn(os, pick);
+      const [file] = await phone.pick();
+      await file.copyTo('tmp/1');
+      await file.release();
+      expect(pick).toHaveBeenCalledWith({
+        mode: 'import',
+        allowMultiSelection: true,
+      });
+      expect(phone[used]).toHaveBeenCalledWith('uri', '/notebook/tmp/1');
+      expect(phone[unused]).not.toHaveBeenCalled();
+      expect(phone.unlink).toHaveBeenCalledTimes(removed);
+    },
+  );
+
+  test('takes only a cancel for no files', async () => {
+    const failing = code =>
+      pickerOn('ios', () => Promise.reject({ code })).pick();
+    expect(await failing('cancelled')).toEqual([]);
+    await expect(failing('busy')).rejects.toEqual({ code: 'busy' });
+  });
+});
