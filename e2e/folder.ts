@@ -3,7 +3,10 @@ import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 type Request =
-  ['choose'] | ['list'] | ['remove', string] | ['write', string, string];
+  | ['choose']
+  | ['list']
+  | ['read' | 'remove', string]
+  | ['write', string, string];
 
 /** Runs in the page, where the system's folder chooser cannot be driven. */
 function replaceChooser() {
@@ -14,6 +17,12 @@ function replaceChooser() {
     },
     removeEntry: (name: string) => ask('remove', name),
     getFileHandle: (name: string) => ({
+      getFile: async () =>
+        new Blob([
+          Uint8Array.from(atob(await ask('read', name)), byte =>
+            byte.charCodeAt(0),
+          ),
+        ]),
       createWritable: () => ({
         async write(data: string | Blob) {
           const bytes = await new Blob([data]).bytes();
@@ -69,6 +78,8 @@ export class Folder {
         return !this.cancels;
       case 'list':
         return this.names();
+      case 'read':
+        return (await this.bytes(request[1])).toString('base64');
       case 'remove':
         return rm(path.join(this.path, request[1]), { force: true });
       case 'write': {

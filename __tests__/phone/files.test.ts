@@ -48,7 +48,7 @@ describe.each(['android', 'ios'])('on %s', os => {
   });
 
   test.each(['Plain.txt', '100%.txt', '50%25 a%2Fb #1 + é 会.txt'])(
-    '%s is written, copied and removed under its own name',
+    '%s is written, copied, read back and removed under its own name',
     async name => {
       const libraries = createFileLibraries(os);
       await createFiles(libraries).append('audio/a.m4a', Buffer.from('clip'));
@@ -60,6 +60,9 @@ describe.each(['android', 'ios'])('on %s', os => {
         [name]: 'héllo',
         [`copy ${name}`]: 'clip',
       });
+
+      await folder.readCopy(`copy ${name}`, 'tmp/back');
+      expect(await createFiles(libraries).size('tmp/back')).toBe(4);
 
       await folder.remove(name);
       await folder.remove(name);

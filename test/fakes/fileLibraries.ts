@@ -98,7 +98,7 @@ export function createFileLibraries(os) {
       get(path).toString(encoding, offset, offset + length),
     writeFile: async (uri, data, encoding) =>
       put(pathOf(uri, true), Buffer.from(data, encoding)),
-    cp: async (from, uri) => put(pathOf(uri, true), get(from)),
+    cp: async (from, uri) => put(pathOf(uri, true), get(pathOf(from))),
     async unlink(uri) {
       if (!disk.delete(pathOf(uri)))
         throw new Error(`Failed to unlink '${uri}'`);
