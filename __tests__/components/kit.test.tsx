@@ -8,7 +8,7 @@ import {
 } from '@testing-library/react-native';
 import { StrictMode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { AccessibilityInfo, useColorScheme } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 import { AppText } from '../../src/components/AppText';
 import { Button } from '../../src/components/Button';
 import { Dialog } from '../../src/components/Dialog';
@@ -140,7 +140,7 @@ function luminance(hex) {
 test.each(['light', 'dark'])(
   '%s text keeps a contrast of 4.5 on its grounds',
   async scheme => {
-    useColorScheme.mockReturnValueOnce(scheme);
+    jest.spyOn(Appearance, 'getColorScheme').mockReturnValue(scheme);
     const { colors, dark } = (await renderHook(useTheme)).result.current;
     const grounds = [
       'background',

@@ -1,7 +1,8 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
 import {
+  Appearance,
   StyleSheet,
-  useColorScheme,
   type ImageStyle,
   type TextStyle,
   type ViewStyle,
@@ -122,8 +123,17 @@ function themeOf(colors: Colors): AppTheme {
 
 const themes = { light: themeOf(light), dark: themeOf(dark) };
 
+function watchScheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+const currentTheme = () =>
+  Appearance.getColorScheme() === 'dark' ? themes.dark : themes.light;
+
+// In a browser `useColorScheme` can miss a change, which leaves a screen in two themes.
 export function useTheme(): AppTheme {
-  return useColorScheme() === 'dark' ? themes.dark : themes.light;
+  return useSyncExternalStore(watchScheme, currentTheme);
 }
 
 /** Builds both sheets once, so that every instance of a component shares them. */
