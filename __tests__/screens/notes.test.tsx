@@ -337,4 +337,7 @@ test('however far the list is scrolled, it holds and rereads three pages', async
   await settle();
   expect(pagesHeld()).toEqual([0, 2, 3, 4]);
   expect(list().props.data.map(slot => slot.id)).toEqual(ids.slice(0, 250));
+
+  await settle(() => store.notes.remove(ids.slice(1)));
+  await waitFor(() => expect(titles()).toEqual(['Note 0']));
 });

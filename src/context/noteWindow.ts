@@ -69,6 +69,13 @@ export function useNoteWindow(filter: NoteFilter): NoteWindow {
   });
 
   const held = data?.pages.flatMap(page => page.slots) ?? [];
+  if (
+    !isPlaceholderData &&
+    data &&
+    held.length === 0 &&
+    range.passed.length > 0
+  )
+    setRange({ ...TOP, key });
   const passed = data?.passed.flatMap(page => page.slots) ?? [];
   return {
     query: data?.query,

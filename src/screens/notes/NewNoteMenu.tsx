@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Appear } from '../../components/Appear';
 import { Button } from '../../components/Button';
 import { FloatingButton } from '../../components/FloatingButton';
@@ -18,6 +18,7 @@ export function NewNoteMenu({
   const { t } = useTranslation();
   const overlay = useOverlay();
   const buttonRef = useRef<Anchor>(null);
+  const { width, height } = useWindowDimensions();
   const { visible, onClose } = overlay.props;
   return (
     <>
@@ -37,7 +38,10 @@ export function NewNoteMenu({
         <Appear motion="rise" style={styles.fan}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.types}
+            contentContainerStyle={[
+              styles.types,
+              width > height && styles.paired,
+            ]}
           >
             {NOTE_TYPES.map(type => (
               <Button
@@ -69,6 +73,12 @@ const styles = StyleSheet.create({
   replaced: { opacity: 0 },
   fan: { flexShrink: 1 },
   types: { alignItems: 'flex-end', gap: spacing.sm },
+  paired: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    maxWidth: 340,
+  },
   type: { gap: 12, minHeight: sizes.floatingButton },
   close: {
     alignSelf: 'flex-end',
