@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { AudioNotices } from '../screens/editor/audio/AudioNotices';
 import { EditorScreen } from '../screens/editor/EditorScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
 import { ArchiveScreen } from '../screens/notes/ArchiveScreen';
 import { TrashScreen } from '../screens/notes/TrashScreen';
 import { ReminderSheet } from '../screens/reminders/ReminderSheet';
@@ -40,6 +41,7 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen name="Editor" component={EditorScreen} options={EDITOR} />
         <Stack.Screen name="Archive" component={ArchiveScreen} />
         <Stack.Screen name="Trash" component={TrashScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Permissions" component={PermissionsScreen} />
         <Stack.Screen name="Reminders" component={RemindersScreen} />
         <Stack.Screen

@@ -8,6 +8,7 @@ import { createCapture, type Capture } from '../capture/capture';
 import { createDrafts, type Drafts } from '../editing/drafts';
 import { createExporter, type Exporter } from '../export/exporter';
 import { displayTitle } from '../i18n/format';
+import { createImporter, type Importer } from '../import/importer';
 import type { Services } from '../ports/services';
 import { createReminders, type ReminderService } from '../reminders/reminders';
 import type { NoteStore } from '../store/NoteStore';
@@ -25,6 +26,7 @@ export interface Notebook {
   readonly gate: Mutex;
   readonly stage: OpenStaging;
   readonly backups: Backups;
+  readonly importer: Importer;
   readonly audio: Audio;
   readonly capture: Capture;
   readonly exporter: Exporter;
@@ -65,6 +67,7 @@ export async function assembleNotebook(services: Services): Promise<Notebook> {
     titleOf: note => displayTitle(i18n.t, note),
   });
   const capture = createCapture(services.links, drafts);
+  const stage: OpenStaging = origin => openStaging(transfers, origin);
   return {
     services,
     i18n,
@@ -72,8 +75,9 @@ export async function assembleNotebook(services: Services): Promise<Notebook> {
     drafts,
     vault,
     gate,
-    stage: origin => openStaging(transfers, origin),
+    stage,
     backups: createBackups(transfers),
+    importer: createImporter({ ...services, store, stage, t: i18n.t }),
     audio,
     capture,
     exporter,
