@@ -3,7 +3,7 @@ import { writeWhole } from '../export/folder';
 import { createNamer } from '../export/names';
 import type { ChosenFolder } from '../ports/folders';
 import { isoOf } from '../store/rows';
-import { openBackupFile } from './backupFile';
+import { openWithKey } from './backupFile';
 import { faultOf, MustBeEncrypted, NotReadBack } from './faults';
 import { fileSink, stopIfCancelled, type Watch } from './fileStreams';
 import { recordBackup } from './history';
@@ -47,7 +47,12 @@ async function writeAndCheck(
   const { folder, passphrase, signal } = request;
   const lacksEdits = !(await needs.drafts.flushAll());
   const time = needs.clock.now();
-  const { path, ...result } = await write(needs, request, scratch, time);
+  const { path, fileKey, ...result } = await write(
+    needs,
+    request,
+    scratch,
+    time,
+  );
 
   const nameFor = createNamer(await folder.list());
   const extension = passphrase === null ? 'tar' : 'tar.age';
@@ -56,7 +61,12 @@ async function writeAndCheck(
   await writeWhole(folder, fileName, async () => {
     await folder.writeCopy(fileName, path);
     await scratch.remove(path);
-    await readBack(needs, request, fileName, scratch.newPath('bin'));
+    await readBack(
+      needs,
+      request,
+      { fileName, fileKey },
+      scratch.newPath('bin'),
+    );
   });
   // The file is sound even if there is no room left to note that down.
   await Promise.allSettled([recordBackup(needs, time)]);
@@ -80,13 +90,20 @@ async function write(
     const path = scratch.newPath('bin');
     const disk = fileSink(files, path);
     const sink =
-      passphrase === null ? disk : await encryptTo(crypto, passphrase, disk);
+      passphrase === null
+        ? { ...disk, fileKey: null }
+        : await encryptTo(crypto, passphrase, disk);
     const leftOut = await pack(needs, { snapshot, summary }, sink, {
       signal,
       onProgress: share => onProgress?.(share * WRITING_SHARE),
     });
     const lost = leftOut.filter(({ part }) => part === 'note');
-    return { path, leftOut, notes: summary.notes - lost.length };
+    return {
+      path,
+      fileKey: sink.fileKey,
+      leftOut,
+      notes: summary.notes - lost.length,
+    };
   } finally {
     await Promise.allSettled([snapshot.close()]);
     await scratch.remove(copyPath);
@@ -96,14 +113,14 @@ async function write(
 /** Goes through every check of a restore, so a backup that counts is one that a restore accepts. */
 async function readBack(
   needs: Needs,
-  { folder, passphrase, signal, onProgress }: BackupRequest,
-  fileName: string,
+  { folder, signal, onProgress }: BackupRequest,
+  { fileName, fileKey }: { fileName: string; fileKey: Uint8Array | null },
   path: string,
 ) {
   try {
     stopIfCancelled(signal);
     await folder.readCopy(fileName, path);
-    const file = await openBackupFile(needs, path, passphrase);
+    const file = await openWithKey(needs, path, fileKey);
     await file.read({
       signal,
       onProgress: share =>

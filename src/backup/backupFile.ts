@@ -27,16 +27,25 @@ export async function isEncrypted(
 }
 
 /** `passphrase` is null for a file that is not encrypted. */
-export async function openBackupFile(
-  { crypto, files }: Parts,
+export async function openWithPassphrase(
+  parts: Parts,
   path: string,
   passphrase: string | null,
 ): Promise<BackupFile> {
-  const fileKey =
-    passphrase === null
-      ? null
-      : await unwrapFileKey(crypto, passphrase, await fileSource(files, path));
+  if (passphrase === null) return openWithKey(parts, path, null);
+  const source = await fileSource(parts.files, path);
+  return openWithKey(
+    parts,
+    path,
+    await unwrapFileKey(parts.crypto, passphrase, source),
+  );
+}
 
+export async function openWithKey(
+  { crypto, files }: Parts,
+  path: string,
+  fileKey: Uint8Array | null,
+): Promise<BackupFile> {
   async function archive(watch?: Watch): Promise<ByteSource> {
     const source = await fileSource(files, path, watch);
     return fileKey ? decryptFrom(crypto, fileKey, source) : source;

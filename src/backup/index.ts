@@ -1,5 +1,5 @@
 import { backUp, type BackupRequest, type BackupResult } from './backUp';
-import { isEncrypted, openBackupFile, type BackupFile } from './backupFile';
+import { isEncrypted, openWithPassphrase, type BackupFile } from './backupFile';
 import type { Watch } from './fileStreams';
 import { dismissHint, readStatus, type BackupStatus } from './history';
 import type { Needs } from './needs';
@@ -20,7 +20,7 @@ export function createBackups(needs: Needs): Backups {
   return {
     backUp: request => backUp(needs, request),
     isEncrypted: path => isEncrypted(needs, path),
-    open: (path, passphrase) => openBackupFile(needs, path, passphrase),
+    open: (path, passphrase) => openWithPassphrase(needs, path, passphrase),
     restore: (file, watch) => restore(needs, file, watch),
     status: () => readStatus(needs),
     dismissHint: () => dismissHint(needs),

@@ -24,12 +24,12 @@ const NO_SALT = new Uint8Array(32);
 
 export class WrongPassphrase extends Error {}
 
-/** Writes the header of an age v1 file, and returns the sink for its content. */
+/** Writes the header of an age v1 file, and returns the sink for its content with the key that reads it back. */
 export async function encryptTo(
   crypto: Crypto,
   passphrase: string,
   sink: ByteSink,
-): Promise<ByteSink> {
+): Promise<ByteSink & { readonly fileKey: Uint8Array }> {
   const fileKey = crypto.random(RANDOM_BYTES);
   const nonce = crypto.random(RANDOM_BYTES);
   const cost = {
@@ -41,7 +41,8 @@ export async function encryptTo(
   const stanza = { ...cost, wrappedKey: crypto.seal(key, ZERO_NONCE, fileKey) };
   await sink.write(headerBytes(stanza, macOf(crypto, fileKey, stanza)));
   await sink.write(nonce);
-  return sealChunks(crypto, deriveKey(crypto, fileKey, nonce, 'payload'), sink);
+  const payloadKey = deriveKey(crypto, fileKey, nonce, 'payload');
+  return { ...sealChunks(crypto, payloadKey, sink), fileKey };
 }
 
 /** The slow half of opening a file. Throws `WrongPassphrase`, `AgeUnsupported` or `DataDamaged`. */
