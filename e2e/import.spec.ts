@@ -52,7 +52,7 @@ test('notes from several apps come in once, and stay after a restart', async ({
   await choose(page, files);
   await expect(page.getByText('Nothing new to import')).toBeVisible();
 
-  await phone.restart();
+  await phone.launch();
   await page.getByLabel('Search notes').fill('sugar');
   await noteRow(page, 'Café').click();
   await expect(field(page, 'Note text')).toHaveValue('milk\nsugar');

@@ -6,17 +6,20 @@ import { fileText } from '../../src/export/text';
 import { createI18n } from '../../src/i18n';
 import { displayTitle } from '../../src/i18n/format';
 import { reasonText } from '../../src/import/wording';
+import { ByteReader } from '../../src/model/bytes';
 import { writeLines } from '../../src/model/checklistLines';
 import { LIMITS } from '../../src/model/limits';
 import { lengthOf } from '../../src/model/text';
 import { readNotes } from '../../test/import/readNotes';
 import {
+  ADTS,
   bytesOf,
   databaseOf,
   DUE,
   EDITED,
   enexNote,
   enexOf,
+  enexResource,
   joplinItem,
   keepNote,
   MADE,
@@ -376,6 +379,18 @@ describe('archives', () => {
       notes: [{ category: null }],
       said: ['damaged: Work/a.txt'],
     });
+  });
+
+  test('a long recording inside an ENEX keeps every byte, wherever the pieces end', async () => {
+    const sound = Buffer.concat([ADTS, Buffer.alloc(300_001, 'sound<&')]);
+    const resource = enexResource('a.aac', 'audio/aac', sound);
+    for (let shift = 32_350; shift < 32_500; shift += 11) {
+      const spelled = shift % 2 ? resource : resource.replaceAll('\n', '&#10;');
+      const note = enexNote('A', 'x'.repeat(shift), spelled);
+      const { notes } = await read({ 'a.enex': enexOf([note]) });
+      const bytes = await new ByteReader(notes[1].body.entry.open()).upTo(1e6);
+      expect(sound.equals(bytes)).toBe(true);
+    }
   });
 
   test('an ENEX that ends early gives only its whole notes, and says so', async () => {

@@ -1,8 +1,9 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { ByteReader, type ByteSource } from '../model/bytes';
+import { ByteReader, sourceOf, type ByteSource } from '../model/bytes';
 import { checkTextSize, Refused } from './remarks';
 
 const START_BYTES = 1024;
+const SMALL_BYTES = 32 * 1024;
 
 /** A picked file, or a file inside an archive. */
 export interface Entry {
@@ -41,6 +42,13 @@ export function isSound(nameOrType: string): boolean {
 
 export function startOf(entry: Entry): Promise<Uint8Array> {
   return new ByteReader(entry.open()).upTo(START_BYTES);
+}
+
+/** Reads a small entry once, for a caller that will open it again. */
+export async function inMemoryIfSmall(entry: Entry): Promise<Entry> {
+  if (entry.size > SMALL_BYTES) return entry;
+  const bytes = await new ByteReader(entry.open()).upTo(entry.size + 1);
+  return { ...entry, open: () => sourceOf(bytes) };
 }
 
 /** Decodes piece by piece, and tells `take` how much of the entry has been read. */

@@ -2,7 +2,13 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { isBackup } from '../backup/format';
 import { entriesOf, isArchive } from './archives';
 import { Bundle } from './Bundle';
-import { startOf, textOf, type Entry, type StoredEntry } from './entry';
+import {
+  inMemoryIfSmall,
+  startOf,
+  textOf,
+  type Entry,
+  type StoredEntry,
+} from './entry';
 import { jsonIn } from './fields';
 import type { Candidate, Format } from './format';
 import { FORMATS } from './formats';
@@ -106,9 +112,10 @@ async function examine(
   bundle: Bundle,
 ): Promise<{ file: Candidate; format?: Format; fault?: Reason }> {
   try {
-    const start = legacyHookDecode(await startOf(entry), 'utf-8');
+    const content = await inMemoryIfSmall(entry);
+    const start = legacyHookDecode(await startOf(content), 'utf-8');
     const json = LIKE_JSON.test(start)
-      ? jsonIn(await textOf(entry))
+      ? jsonIn(await textOf(content))
       : undefined;
     const file = { entry, bundle, start, json };
     return { file, format: await formatOf(file) };

@@ -5,6 +5,7 @@ import type { Pace } from './Pace';
 import { checkTextSize } from './remarks';
 
 const DEEPEST = 64;
+const DATA_TAG = /<data\b[^<>]*>/;
 
 export interface XmlElement {
   readonly name: string;
@@ -16,8 +17,8 @@ export interface XmlElement {
 interface Wanted {
   /** The names of the elements to hand over whole, one at a time. */
   readonly records: readonly string[];
-  /** Returns true for text that it takes for itself, which then counts towards no limit. */
-  readonly divert?: (element: XmlElement, text: string) => boolean;
+  /** Is handed the text of each `data` element, which is not held and counts towards no limit. */
+  readonly onData?: (element: XmlElement, text: string) => void;
 }
 
 export function rootOf(start: string): string | undefined {
@@ -45,13 +46,22 @@ export function valueOf(element: XmlElement, ...path: string[]): string {
 export async function readXml(
   entry: Entry,
   pace: Pace,
-  { records, divert }: Wanted,
+  { records, onData }: Wanted,
   take: (record: XmlElement) => Promise<void>,
 ): Promise<void> {
   const open: XmlElement[] = [];
   const ready: XmlElement[] = [];
   let record: XmlElement | undefined;
   let held = 0;
+  let inData = false;
+
+  function ontext(text: string) {
+    const element = record && open.at(-1);
+    if (element?.name === 'data') {
+      onData?.(element, text);
+      held -= text.length;
+    } else if (element) element.text += text;
+  }
 
   const parser = new Parser(
     {
@@ -69,12 +79,7 @@ export async function readXml(
         } else if (record) parent?.children.push(element);
         if (open.push(element) > DEEPEST) throw new DataDamaged('Too deep');
       },
-      ontext(text) {
-        const element = record && open.at(-1);
-        if (!element) return;
-        if (divert?.(element, text)) held -= text.length;
-        else element.text += text;
-      },
+      ontext,
       onclosetag() {
         if (open.pop() !== record || !record) return;
         ready.push(record);
@@ -85,10 +90,28 @@ export async function readXml(
     { xmlMode: true, lowerCaseTags: true },
   );
 
+  /** Base64 is nearly all of a large export. It goes round the parser, which looks at every letter. */
+  function feed(text: string) {
+    for (let rest = text; rest !== '';) {
+      if (inData) {
+        const stops = ['<', '&'].map(stop => rest.indexOf(stop));
+        const end = Math.min(rest.length, ...stops.filter(at => at >= 0));
+        ontext(rest.slice(0, end));
+        rest = rest.slice(end);
+        if (rest === '') return;
+      }
+      const tag = DATA_TAG.exec(rest);
+      const end = tag ? tag.index + tag[0].length : rest.length;
+      parser.write(rest.slice(0, end));
+      inData = tag !== null && open.at(-1)?.name === 'data';
+      rest = rest.slice(end);
+    }
+  }
+
   await streamText(entry, async (text, share) => {
     held += text.length;
     try {
-      parser.write(text);
+      feed(text);
     } finally {
       for (const whole of ready.splice(0)) await take(whole);
     }

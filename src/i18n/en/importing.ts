@@ -91,7 +91,7 @@ export default {
     missing: "The attachment isn't among the files you chose.",
     noNotes: 'No notes were found in it.',
     notText:
-      "This isn't valid UTF-8 or UTF-16 text. Save it as UTF-8 and try again.",
+      'Some of its bytes are not valid text. Save it as plain text in UTF-8 and try again.',
     packing:
       "Compressed in a way that can't be read here. Unpack the zip and choose the files inside.",
     recording: 'Only AAC recordings that this phone can play are imported.',

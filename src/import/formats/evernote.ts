@@ -17,13 +17,11 @@ export const evernote: Format = {
     const files: Files = new WeakMap();
     const notebook = stemOf(entry.name);
 
-    function divert(element: XmlElement, text: string) {
-      if (element.name !== 'data') return false;
+    function onData(element: XmlElement, text: string) {
       files.set(element, (files.get(element) ?? new Embedded()).add(text));
-      return true;
     }
 
-    const wanted = { records: ['note'], divert };
+    const wanted = { records: ['note'], onData };
     return readXml(entry, reading.workshop.pace, wanted, note =>
       reading.addOne(valueOf(note, 'title'), () => ({
         ...noteOf(note, files),

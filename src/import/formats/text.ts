@@ -29,7 +29,7 @@ export function textNote(
     const body = text.slice(first.length + 2);
     return { title: first, body, keepAsText: true, notebook };
   }
-  const { title, ...described } = frontMatterOf(text);
+  const { title, ...described } = frontMatterOf(withoutBlankEnd(text));
   return { ...described, title: title || named, notebook };
 }
 
@@ -53,4 +53,10 @@ function isNamedAfter(name: string, title: string): boolean {
       original.length >= LONG_NAME &&
       expected.startsWith(original))
   );
+}
+
+/** Editors differ in how they end a file. */
+function withoutBlankEnd(text: string): string {
+  const end = text.indexOf('\n', text.trimEnd().length);
+  return end < 0 ? text : text.slice(0, end);
 }
