@@ -225,6 +225,7 @@ describe('each format', () => {
 
   const SAVED = {
     'a BOM': text => `\ufeff${text}`,
+    'blank lines at the end': text => `${text}\n \n`,
     CRLF: text => text.replaceAll('\n', '\r\n'),
     'UTF-16LE': text => Buffer.from(`\ufeff${text}`, 'utf16le'),
     'UTF-16BE': text => Buffer.from(`\ufeff${text}`, 'utf16le').swap16(),
@@ -469,6 +470,18 @@ describe('refusals', () => {
     expect(await read({ [name]: content() })).toMatchObject({
       notes: [],
       said: [`${reason}: ${name}`],
+    });
+  });
+
+  test('a note whose markup is broken or endless is named, and the next is read', async () => {
+    const all = enexOf([
+      enexNote('Broken', '<en-todo\u00a0checked="true"/>a'),
+      enexNote('Deep', '<b>'.repeat(100_000)),
+      enexNote('Sound', 'b'),
+    ]);
+    expect(await read({ 'all.enex': all })).toMatchObject({
+      gist: [['text', 'Sound', 'b']],
+      said: ['damaged: Broken', 'damaged: Deep'],
     });
   });
 

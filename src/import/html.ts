@@ -90,6 +90,8 @@ export function readHtml(
   const parser = new Parser(
     {
       onopentag(name, attributes) {
+        // Taken for an unknown tag, it would lose its tick or its link unseen.
+        if (/\s/.test(name)) throw new DataDamaged('A tag is malformed');
         if (closers.push(open(name, attributes)) > DEEPEST) {
           throw new DataDamaged('The markup is nested too deeply');
         }
