@@ -49,7 +49,8 @@ export class ArchiveWriter {
     }
     const line = JSON.stringify({ ...head, type: undefined, body });
     this.lines.push(line);
-    this.length += line.length;
+    // A recording counts too, since an opened one holds memory while it waits for the page to end.
+    this.length += line.length + (recording?.size ?? 0);
     if (this.length >= PAGE_LENGTH) await this.endPage();
   }
 

@@ -17,7 +17,7 @@ export const ENTRIES = {
   checksums: 'SHA256SUMS',
 } as const;
 
-/** A page ends with the note that takes it past this many characters. */
+/** A page ends with the note that takes it past this many characters and bytes of recordings. */
 export const PAGE_LENGTH = 256 * 1024;
 
 /** A full page that ends with the largest possible sketch is well below it. */
