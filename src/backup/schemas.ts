@@ -7,8 +7,8 @@ import { SORT_ORDERS, type Settings } from '../model/settings';
 import { PEN_WIDTHS } from '../model/sketch/pens';
 import { pointCount, SKETCH_LIMITS } from '../model/sketch/strokes';
 import { lengthOf } from '../model/text';
+import { nameIfValid } from './categoryName';
 import { FORMAT } from './format';
-import { nameIfValid } from './staging/Batcher';
 
 /** Far beyond any screen, and small enough that a path never needs an exponent. */
 const LARGEST_COORDINATE = 1e6;

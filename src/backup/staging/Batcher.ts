@@ -1,13 +1,10 @@
-import {
-  categoryKeyOf,
-  checkCategoryName,
-  type Category,
-} from '../../model/category';
+import { categoryKeyOf, type Category } from '../../model/category';
 import { newId } from '../../model/id';
 import type { Body, Note } from '../../model/note';
 import { searchableText } from '../../model/preview';
 import { pointCount } from '../../model/sketch/strokes';
 import type { Stage } from '../../store/transfer/Transfer';
+import { nameIfValid } from '../categoryName';
 
 /** Roughly bytes. It bounds both the memory in use and the time that the screen waits. */
 const BATCH_WEIGHT = 256 * 1024;
@@ -52,14 +49,6 @@ export class Batcher {
     if (this.notes.length + this.categories.length === 0) return;
     this.weight = 0;
     await this.stage.add(this.notes.splice(0), this.categories.splice(0));
-  }
-}
-
-export function nameIfValid(typed: string): string | null {
-  try {
-    return checkCategoryName(typed, []);
-  } catch {
-    return null;
   }
 }
 
