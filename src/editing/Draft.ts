@@ -11,6 +11,12 @@ import { StoredCopy } from './StoredCopy';
 
 export type SaveFailure = 'full' | 'other';
 
+export function errorFor(failure: SaveFailure | null): Error {
+  return failure === 'full'
+    ? new StorageFull()
+    : new Error('An edit is not saved');
+}
+
 export interface DraftState<B extends Body = Body> {
   readonly title: string;
   readonly body: B;
@@ -20,6 +26,9 @@ export interface DraftState<B extends Body = Body> {
   readonly failure: SaveFailure | null;
   readonly canUndo: boolean;
   readonly canRedo: boolean;
+  readonly locked: boolean;
+  /** The key was dropped, so `body` is a blank, and edits are ignored. */
+  readonly sealed: boolean;
 }
 
 interface Surroundings {
@@ -74,6 +83,8 @@ export class Draft<B extends Body = Body> {
       failure: null,
       canUndo: false,
       canRedo: false,
+      locked: note.locked,
+      sealed: false,
     }));
   }
 
@@ -152,8 +163,42 @@ export class Draft<B extends Body = Body> {
     this.around.onClosed();
   }
 
+  /** Leaves no plain body in memory. What cannot be saved now is sealed, and saved later without the key. Call it in a turn. */
+  async seal(): Promise<void> {
+    if (this.state.getState().sealed) return;
+    await this.save();
+    const body = this.copy.seal(this.state.getState());
+    this.startOver({ body, locked: true, sealed: true });
+  }
+
+  /** Catches up with a body that was sealed, locked or unlocked. Call it in a turn. */
+  async reload(): Promise<void> {
+    this.startOver({ ...(await this.copy.reload()), sealed: false });
+  }
+
+  /** Runs the write that locks or unlocks the note, once every change is stored. Call it in a turn. */
+  async relock(locked: boolean, write: () => Promise<void>): Promise<void> {
+    if (!(await this.save())) throw errorFor(this.state.getState().failure);
+    await write();
+    const { body, sealed } = this.state.getState();
+    this.state.setState({ locked });
+    // A clip changes its file, and only then does the stored body differ.
+    if (sealed || body.type === 'audio') await this.reload();
+  }
+
+  private startOver(
+    fields: Pick<DraftState, 'body' | 'locked' | 'sealed'>,
+  ): void {
+    this.history.clear();
+    this.state.setState({
+      ...(fields as Partial<DraftState<B>>),
+      canUndo: false,
+      canRedo: false,
+    });
+  }
+
   private apply(change: Step | { categoryId: string | null }): void {
-    if (this.closed) return;
+    if (this.closed || this.state.getState().sealed) return;
     this.state.setState({
       ...(change as Partial<DraftState<B>>),
       status: this.failures > 0 ? 'failed' : 'pending',

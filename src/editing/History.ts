@@ -39,6 +39,12 @@ export class History {
     if (this.past.length > this.depth) this.past.shift();
   }
 
+  clear(): void {
+    this.past = [];
+    this.future = [];
+    this.run = null;
+  }
+
   undo(current: NoteContent): Step | undefined {
     return this.travel(this.past, this.future, current);
   }

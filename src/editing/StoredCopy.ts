@@ -1,7 +1,8 @@
-import { hasContent, newNote } from '../model/content';
-import type { Note, NoteContent } from '../model/note';
+import { emptyBody, hasContent, newNote } from '../model/content';
+import type { Body, Note, NoteContent } from '../model/note';
 import type { Clock } from '../ports/clock';
-import type { Notes } from '../store/NoteStore';
+import { NoteMissing } from '../store/errors';
+import type { Notes, SealedBody } from '../store/NoteStore';
 
 export interface Editable extends NoteContent {
   readonly categoryId: string | null;
@@ -10,7 +11,8 @@ export interface Editable extends NoteContent {
 /** What the store holds of one note during one visit, and the writes that bring it up to date. */
 export class StoredCopy {
   private stored: Editable | null;
-  private readonly isNew: boolean;
+  private isNew: boolean;
+  private unstored: SealedBody | null = null;
   private owesPrevious: boolean;
 
   constructor(
@@ -45,6 +47,8 @@ export class StoredCopy {
       this.stored = wanted;
       return;
     }
+    await this.unstored?.store();
+    this.unstored = null;
     if (!sameContent(stored, wanted)) {
       await this.notes.save({
         id,
@@ -65,6 +69,32 @@ export class StoredCopy {
     if (!this.isNew || hasContent(wanted)) return this.update(wanted);
     if (this.stored) await this.notes.remove([this.id]);
     this.stored = null;
+  }
+
+  /** Lets go of the body, and gives the blank that stands for it. A change that is not stored yet is kept sealed. */
+  seal(wanted: Editable): Body {
+    const { stored } = this;
+    if (stored && !sameContent(stored, { ...stored, body: wanted.body })) {
+      this.unstored = this.notes.seal(this.id, wanted.body);
+    }
+    // The blank must not make a new note look abandoned.
+    this.isNew &&= !hasContent(wanted);
+    return this.assume(emptyBody(wanted.body.type));
+  }
+
+  /** Reads the body again, and gives it as the user left it. */
+  async reload(): Promise<Pick<Note, 'body' | 'locked'>> {
+    const note = await this.notes.get(this.id);
+    if (!note) throw new NoteMissing();
+    const body = this.unstored?.open() ?? note.body;
+    this.unstored = null;
+    this.assume(note.body);
+    return { body, locked: note.locked };
+  }
+
+  private assume(body: Body): Body {
+    if (this.stored) this.stored = { ...this.stored, body };
+    return body;
   }
 }
 

@@ -23,6 +23,14 @@ export interface Drafts {
   flushAll(): Promise<boolean>;
   /** Runs a write that deletes notes, so that no pending save can bring them back. */
   remove(ids: readonly string[], write: () => Promise<void>): Promise<void>;
+  /** Runs a write that locks or unlocks a note, between two saves of its draft. */
+  relock(
+    id: string,
+    locked: boolean,
+    write: () => Promise<void>,
+  ): Promise<void>;
+  /** Seals the drafts of locked notes, so that the key can go. */
+  sealLocked(): Promise<void>;
   anyOpen(): boolean;
 }
 
@@ -60,11 +68,28 @@ export function createDrafts(notes: Notes, clock: Clock): Drafts {
     );
   }
 
+  /** Throws `LockClosed` for a sealed draft while there is no key. */
+  async function unsealed(id: string): Promise<Draft | undefined> {
+    const draft = open.get(id);
+    if (draft?.state.getState().sealed) await draft.reload();
+    return draft;
+  }
+
+  async function sealLocked(): Promise<void> {
+    // A restore can lock a note beneath its draft.
+    const heads = await notes.heads([...open.keys()]).catch(() => []);
+    for (const draft of [...open.values()]) {
+      const { locked } =
+        heads.find(({ id }) => id === draft.id) ?? draft.state.getState();
+      if (locked) await Promise.allSettled([draft.seal()]);
+    }
+  }
+
   return {
     failure,
     open: (id, create) =>
       turns.runExclusive(async () => {
-        const draft = open.get(id);
+        const draft = await unsealed(id);
         draft?.hold();
         if (draft) return draft;
         const note = await notes.get(id);
@@ -75,7 +100,7 @@ export function createDrafts(notes: Notes, clock: Clock): Drafts {
     read: id =>
       turns.runExclusive(async () => {
         const stored = await notes.get(id);
-        const draft = open.get(id);
+        const draft = await unsealed(id);
         if (!draft) return stored;
         const { title, body, categoryId } = draft.state.getState();
         return newNote({ ...stored, id, title, body, categoryId }, clock.now());
@@ -91,6 +116,9 @@ export function createDrafts(notes: Notes, clock: Clock): Drafts {
         await write();
         for (const id of ids) open.get(id)?.close();
       }),
+    relock: (id, locked, write) =>
+      turns.runExclusive(() => open.get(id)?.relock(locked, write) ?? write()),
+    sealLocked: () => turns.runExclusive(sealLocked),
     anyOpen: () => open.size > 0,
   };
 }

@@ -1,6 +1,6 @@
 import type { Category } from '../model/category';
 import type { NoteQuery, NoteSummary, Thumbnail } from '../model/listing';
-import type { Clip, Note, NoteContent, NoteHead } from '../model/note';
+import type { Body, Clip, Note, NoteContent, NoteHead } from '../model/note';
 import type { Reminder } from '../model/reminder';
 import type { Settings } from '../model/settings';
 import type { Transfer } from './transfer/Transfer';
@@ -41,6 +41,14 @@ export type Filing = Partial<
   Pick<NoteHead, 'categoryId' | 'pinned' | 'archived' | 'trashedAt'>
 >;
 
+/** A locked note's body, sealed in memory. */
+export interface SealedBody {
+  /** Needs no key. */
+  store(): Promise<void>;
+  /** Throws `LockClosed`. */
+  open(): Body;
+}
+
 export interface Notes {
   /** The notes that exist, in the order asked for. */
   heads(ids: readonly string[]): Promise<NoteHead[]>;
@@ -56,6 +64,8 @@ export interface Notes {
   /** Seals or unseals the body. `clip` replaces an audio note's clip in the same write. */
   setLocked(id: string, locked: boolean, clip?: Clip): Promise<void>;
   lockedIds(): Promise<string[]>;
+  /** Writes nothing yet. Throws `LockClosed`. */
+  seal(id: string, body: Body): SealedBody;
   /** Rebuilds the search words and thumbnails that saves have left behind. */
   settle(): Promise<void>;
 }
@@ -91,6 +101,9 @@ export interface Reminders {
   ): Promise<boolean>;
 }
 
+/** Stands for the note of a take that only copies a stored clip, so that a launch deletes it unasked. */
+export const SPARE_COPY = '';
+
 export interface Take {
   readonly file: string;
   readonly noteId: string;
@@ -113,6 +126,8 @@ export interface Clips {
 export interface Memo<T> {
   get(): Promise<T | null>;
   set(value: T | null): Promise<void>;
+  /** Also has the old value scrubbed from the files. */
+  overwrite(value: T | null): Promise<void>;
 }
 
 export interface Upkeep {

@@ -1,7 +1,7 @@
 import type { SqlStatement } from '../ports/sql';
 import { ledgerChanges } from './clips';
 import type { Reader, Turn } from './Connection';
-import { readMemo, writeMemo } from './memos';
+import { readMemo, writeMemo } from './memoRows';
 import type { Topic } from './NoteStore';
 import type { NoteRow } from './rows';
 import { LIST, statement } from './statements';

@@ -19,6 +19,7 @@ import {
   toJson,
 } from './rows';
 import { createSave } from './save';
+import { createSeal } from './sealedBody';
 import { insertNote, LIST, updateNotes } from './statements';
 import { topicsOf } from './topics';
 
@@ -95,6 +96,7 @@ export function createNotes(
     get: id => connection.turn(turn => get(turn, id)),
     add: notes => connection.turn(turn => add(turn, notes)),
     save: createSave(connection, bodies, clock),
+    seal: createSeal(connection, bodies, clock),
     file: (ids, filing) => connection.turn(turn => file(turn, ids, filing)),
     remove: ids =>
       connection.turn(async turn =>

@@ -18,19 +18,20 @@ export class Bodies {
       [row.k],
     );
     if (!found) throw new SealBroken('The sealed body is missing');
-    const plain = this.sealer.open(row.id, new Uint8Array(found.body));
-    return JSON.parse(strFromU8(plain)) as Body;
+    return this.open(row.id, new Uint8Array(found.body));
   }
 
   insert(id: string, body: Body, locked: boolean): SqlStatement[] {
-    return locked ? [this.seal(id, body)] : insertPlain(id, body);
+    return locked
+      ? [writeSealed(id, this.seal(id, body))]
+      : insertPlain(id, body);
   }
 
   /** Empty when the two bodies hold the same. */
   changes(row: NoteRow, before: Body, after: Body): SqlStatement[] {
     const changes = plainChanges(row.id, before, after);
     return row.locked && changes.length > 0
-      ? [this.seal(row.id, after)]
+      ? [writeSealed(row.id, this.seal(row.id, after))]
       : changes;
   }
 
@@ -40,13 +41,20 @@ export class Bodies {
       : deletePlain(row.id, row.type);
   }
 
-  private seal(id: string, body: Body): SqlStatement {
-    const sealed = this.sealer.seal(id, strToU8(JSON.stringify(body)));
-    return statement(
-      `REPLACE INTO sealed (note, body) VALUES (${KEY_OF_ID}, ?)`,
-      id,
-      // A copy, because the driver would store the whole buffer behind a view.
-      new Uint8Array(sealed).buffer,
-    );
+  seal(id: string, body: Body): Uint8Array {
+    return this.sealer.seal(id, strToU8(JSON.stringify(body)));
   }
+
+  open(id: string, sealed: Uint8Array): Body {
+    return JSON.parse(strFromU8(this.sealer.open(id, sealed))) as Body;
+  }
+}
+
+export function writeSealed(id: string, sealed: Uint8Array): SqlStatement {
+  return statement(
+    `REPLACE INTO sealed (note, body) VALUES (${KEY_OF_ID}, ?)`,
+    id,
+    // A copy, because the driver would store the whole buffer behind a view.
+    new Uint8Array(sealed).buffer,
+  );
 }
