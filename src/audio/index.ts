@@ -32,6 +32,8 @@ export interface Audio {
   playback(noteId: string, clip: Clip): Playback;
   /** Recovers and sweeps, then follows calls and the background until the returned function is called. */
   run(): () => void;
+  /** Recovers the takes that had to wait for the lock to open. Never rejects. */
+  readonly recoverLocked: () => Promise<void>;
 }
 
 export function createAudio(needs: Needs): Audio {
@@ -39,7 +41,7 @@ export function createAudio(needs: Needs): Audio {
   const turn = new Mutex();
   const notices = createNotices();
   const shared = { ...needs, clips: store.clips, notices, turn };
-  const { rescue, recoverAll } = createRecovery(shared);
+  const { rescue, recoverAll, recoverLocked } = createRecovery(shared);
   const recording = new Recording({ ...shared, rescue });
   const sweep = createSweeper(store.clips, files, needs.gate);
   let recovered: Promise<void> | undefined;
@@ -48,6 +50,7 @@ export function createAudio(needs: Needs): Audio {
     recording,
     notices,
     playback: (noteId, clip) => createPlayback(shared, noteId, clip),
+    recoverLocked: () => turn.runExclusive(recoverLocked),
     run() {
       const stops = [
         store.subscribe('clips', () => void sweep()),

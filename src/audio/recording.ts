@@ -1,5 +1,6 @@
 import type { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import { clipPath } from '../model/paths';
 import type { Clock } from '../ports/clock';
 import type { PrivateFiles } from '../ports/files';
 import type { Presence } from '../ports/lifecycle';
@@ -107,6 +108,11 @@ export class Recording {
     this.state.setState({ refusal: null });
   }
 
+  /** Stops and stores the note's take, if it has one under way. */
+  async finish(noteId: string): Promise<void> {
+    if (this.state.getState().noteId === noteId) await this.cut(null);
+  }
+
   async moveTo(presence: Presence): Promise<void> {
     this.presence = presence;
     if (presence === 'background') {
@@ -188,6 +194,14 @@ export class Recording {
     if (phase === 'recording') this.watch();
   }
 
+  /** A locked note's take is on the disk twice for a moment. */
+  private async roomToSeal(): Promise<number> {
+    const { take } = this;
+    if (!take?.draft.state.getState().locked) return 0;
+    const size = this.needs.files.size(clipPath(take.file));
+    return (await size.catch(() => null)) ?? 0;
+  }
+
   /** Minds the free space, and the limit too, because Android's ticks stall when the clock is put back. */
   private watch(): void {
     const { clock, files, turn } = this.needs;
@@ -196,7 +210,8 @@ export class Recording {
       this.watch();
       void turn.runExclusive(async () => {
         const free = await files.freeBytes().catch(() => Infinity);
-        if (free < ROOM_TO_END) await this.end('storage');
+        if (free < ROOM_TO_END + (await this.roomToSeal()))
+          await this.end('storage');
         else if (this.watchedMs >= LIMIT_MS) await this.end('limit');
       });
     });

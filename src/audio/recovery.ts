@@ -3,12 +3,14 @@ import type { Drafts } from '../editing/drafts';
 import { isBlank, newNote } from '../model/content';
 import { newId } from '../model/id';
 import type { Clip } from '../model/note';
-import { AUDIO_FOLDER, clipPath } from '../model/paths';
+import { AUDIO_FOLDER, clipPath, isSealed } from '../model/paths';
 import type { AudioDevices } from '../ports/audio';
 import type { Clock } from '../ports/clock';
 import type { PrivateFiles } from '../ports/files';
+import { LockClosed, SealBroken } from '../ports/sealer';
 import type { NoteStore, Take } from '../store/NoteStore';
 import type { Notices } from './notices';
+import { dropSpareCopies } from './spareCopies';
 import type { ClipVault } from './vault';
 
 interface Needs {
@@ -27,7 +29,12 @@ interface Recovery {
   readonly rescue: (take: Take) => Promise<void>;
   /** For the takes and files that an earlier run left behind. No take may be live. */
   readonly recoverAll: () => Promise<void>;
+  /** For those of them that needed the lock's key. */
+  readonly recoverLocked: () => Promise<void>;
 }
+
+/** Gives the note that got the clip, null for a loss, or nothing worth telling. */
+type Attempt = () => Promise<string | null | undefined>;
 
 export function createRecovery({
   devices,
@@ -39,6 +46,16 @@ export function createRecovery({
   notices,
   t,
 }: Needs): Recovery {
+  const awaitingKey: Attempt[] = [];
+
+  async function measure({ file, noteId }: Take) {
+    const clip = await vault.borrow(noteId, file).catch((error: unknown) => {
+      if (!(error instanceof SealBroken)) throw error;
+    });
+    if (!clip) return null;
+    return devices.durationOf(clip.path).finally(() => clip.release());
+  }
+
   async function fillOwnNote(noteId: string, found: Clip) {
     const draft = await drafts.open(noteId);
     if (!draft) return false;
@@ -58,18 +75,18 @@ export function createRecovery({
   async function place(file: string, durationMs: number, ownerId?: string) {
     const found = { file, durationMs, waveform: [] };
     const [owner] = await notes.heads(ownerId ? [ownerId] : []);
-    if (owner && !owner.trashedAt && (await fillOwnNote(owner.id, found))) {
-      return owner.id;
-    }
+    const locked = isSealed(file) || owner?.locked === true;
+    const fits = owner?.locked === locked && !owner.trashedAt;
+    if (fits && (await fillOwnNote(owner.id, found))) return owner.id;
     const id = newId();
-    const clip = { ...found, file: await vault.keep(id, file) };
+    const clip = { ...found, file: await vault.keep(owner?.id ?? id, file) };
     const title = owner?.title ?? '';
     const note = newNote(
       {
         id,
         title: isBlank(title) ? t('audio.recoveredTitle') : title,
         categoryId: owner?.categoryId ?? null,
-        locked: owner?.locked ?? false,
+        locked,
         body: { type: 'audio', clip },
       },
       clock.now(),
@@ -81,7 +98,7 @@ export function createRecovery({
 
   /** Null for a take that does not play. */
   async function recoverTake({ file, noteId }: Take) {
-    const durationMs = await devices.durationOf(clipPath(file));
+    const durationMs = await measure({ file, noteId });
     if (durationMs !== null) return place(file, durationMs, noteId);
     await clips.discard(file);
     return null;
@@ -89,9 +106,8 @@ export function createRecovery({
 
   /** Nothing says that an unknown file was unwanted, so it is kept even if it does not play here. */
   async function recoverStray(file: string) {
-    const path = clipPath(file);
-    if (await files.size(path)) {
-      return place(file, (await devices.durationOf(path)) ?? 0);
+    if (await files.size(clipPath(file))) {
+      return place(file, (await measure({ file, noteId: newId() })) ?? 0);
     }
     await clips.discard(file);
     return undefined;
@@ -106,11 +122,24 @@ export function createRecovery({
     if (noteIds.length > 0) notices.post({ kind: 'recovered', noteIds });
   }
 
+  async function recover(attempts: readonly Attempt[]) {
+    // One that fails is still there at the next launch.
+    const outcomes = attempts.map(attempt =>
+      attempt().catch((error: unknown) => {
+        if (error instanceof LockClosed) awaitingKey.push(attempt);
+        return undefined;
+      }),
+    );
+    report(await Promise.all(outcomes), 'unfinished');
+  }
+
   return {
+    recoverLocked: () => recover(awaitingKey.splice(0)),
     async rescue(take) {
       report([await recoverTake(take).catch(() => null)], 'failed');
     },
     async recoverAll() {
+      await dropSpareCopies(clips, files);
       // Read in the order in which a file moves through them, so that none slips between two reads.
       const onDisk = await files.list(AUDIO_FOLDER);
       const takes = await clips.unfinished();
@@ -119,13 +148,11 @@ export function createRecovery({
         ...(await clips.held()),
         ...(await clips.discarded()),
       ]);
-      const attempts = [
-        ...takes.map(recoverTake),
-        ...onDisk.filter(file => !known.has(file)).map(recoverStray),
-      ];
-      // One that fails is still there at the next launch.
-      const outcomes = attempts.map(attempt => attempt.catch(() => undefined));
-      report(await Promise.all(outcomes), 'unfinished');
+      const strays = onDisk.filter(file => !known.has(file));
+      await recover([
+        ...takes.map(take => () => recoverTake(take)),
+        ...strays.map(file => () => recoverStray(file)),
+      ]);
     },
   };
 }

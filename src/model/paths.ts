@@ -8,3 +8,17 @@ export function clipPath(file: string): string {
   if (!/^[\w-]+(\.\w+)+$/.test(file)) throw new Error('Not a clip name');
   return `${AUDIO_FOLDER}/${file}`;
 }
+
+const SEALED = '.sealed';
+
+export function isSealed(file: string): boolean {
+  return file.endsWith(SEALED);
+}
+
+export function sealedName(file: string): string {
+  return file + SEALED;
+}
+
+export function plainName(file: string): string {
+  return isSealed(file) ? file.slice(0, -SEALED.length) : file;
+}
