@@ -32,6 +32,7 @@ function arm(timer: Timer): void {
 
 export const clock: Clock = {
   now,
+  uptime: () => performance.now() + lead.getState().ms,
   after(ms, task) {
     const timer: Timer = { due: now() + ms, task };
     timers.add(timer);

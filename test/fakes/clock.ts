@@ -6,6 +6,7 @@ export function createFakeClock(start = Date.UTC(2027, 0, 7, 9)) {
 
   return {
     now: () => now,
+    uptime: () => elapsed,
     after(ms, task) {
       const timer = { due: elapsed + ms, task };
       timers.add(timer);
