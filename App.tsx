@@ -17,6 +17,7 @@ import { AppNavigator } from './src/navigation/AppNavigator';
 import { wordingFor } from './src/notebook/wording';
 import type { Services } from './src/ports/services';
 import { BackupDialogs } from './src/screens/backup/BackupDialogs';
+import { LockGate } from './src/screens/lock/LockGate';
 import { CrashGuard } from './src/screens/startup/CrashGuard';
 import { OpenFailedScreen } from './src/screens/startup/OpenFailedScreen';
 import { useTheme } from './src/theme';
@@ -33,9 +34,7 @@ export function App({ services }: Props): ReactElement {
         <KeyboardProvider>
           <I18nextProvider i18n={wordingFor(services)}>
             <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-            <FeedbackProvider>
-              <Notebook services={services} />
-            </FeedbackProvider>
+            <Notebook services={services} />
           </I18nextProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
@@ -50,23 +49,29 @@ function Notebook({ services }: Props): ReactElement {
       return <Screen />;
     case 'failed':
       return (
-        <OpenFailedScreen
-          services={services}
-          error={opening.error}
-          onRetry={opening.retry}
-        />
+        <FeedbackProvider>
+          <OpenFailedScreen
+            services={services}
+            error={opening.error}
+            onRetry={opening.retry}
+          />
+        </FeedbackProvider>
       );
     case 'open':
       return (
         <NotebookProvider notebook={opening.notebook}>
-          <CrashGuard>
-            <ExportProvider>
-              <BackupProvider>
-                <AppNavigator />
-                <BackupDialogs />
-              </BackupProvider>
-            </ExportProvider>
-          </CrashGuard>
+          <LockGate>
+            <FeedbackProvider>
+              <CrashGuard>
+                <ExportProvider>
+                  <BackupProvider>
+                    <AppNavigator />
+                    <BackupDialogs />
+                  </BackupProvider>
+                </ExportProvider>
+              </CrashGuard>
+            </FeedbackProvider>
+          </LockGate>
         </NotebookProvider>
       );
   }

@@ -20,6 +20,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedSheet } from '../theme';
 import { Appear } from './Appear';
+import { Coverable, CoverContext } from './Cover';
 
 /**
  * What every overlay draws above its own content. A modal is a window of its
@@ -58,10 +59,11 @@ export function Overlay({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const above = use(AboveOverlayContext);
+  const shut = use(CoverContext) === 'shut';
   const contentRef = useClosing(visible, onClosed);
   return (
     <Modal
-      visible={visible}
+      visible={visible && !shut}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -69,36 +71,38 @@ export function Overlay({
       onRequestClose={onClose}
       aria-label={label}
     >
-      <View
-        ref={contentRef}
-        style={styles.window}
-        onAccessibilityEscape={onClose}
-      >
-        {dimmed && <Appear style={[StyleSheet.absoluteFill, styles.scrim]} />}
-        <Pressable
-          testID="backdrop"
-          accessible={false}
-          importantForAccessibility="no"
-          tabIndex={-1}
-          onPress={holdsInput ? () => Keyboard.dismiss() : onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <KeyboardAvoidingView behavior="padding" style={styles.passive}>
-          <View
-            style={[
-              styles.passive,
-              {
-                marginTop: insets.top,
-                marginHorizontal: Math.max(insets.left, insets.right),
-              },
-              style,
-            ]}
-          >
-            {children}
-          </View>
-        </KeyboardAvoidingView>
-        {above}
-      </View>
+      <Coverable>
+        <View
+          ref={contentRef}
+          style={styles.window}
+          onAccessibilityEscape={onClose}
+        >
+          {dimmed && <Appear style={[StyleSheet.absoluteFill, styles.scrim]} />}
+          <Pressable
+            testID="backdrop"
+            accessible={false}
+            importantForAccessibility="no"
+            tabIndex={-1}
+            onPress={holdsInput ? () => Keyboard.dismiss() : onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <KeyboardAvoidingView behavior="padding" style={styles.passive}>
+            <View
+              style={[
+                styles.passive,
+                {
+                  marginTop: insets.top,
+                  marginHorizontal: Math.max(insets.left, insets.right),
+                },
+                style,
+              ]}
+            >
+              {children}
+            </View>
+          </KeyboardAvoidingView>
+          {above}
+        </View>
+      </Coverable>
     </Modal>
   );
 }

@@ -1,4 +1,9 @@
-import type { ComponentProps, ReactElement } from 'react';
+import {
+  createContext,
+  use,
+  type ComponentProps,
+  type ReactElement,
+} from 'react';
 import { TextInput, View } from 'react-native';
 import {
   radii,
@@ -11,6 +16,11 @@ import {
 import { AppText } from './AppText';
 import { directionOf } from './direction';
 import { useAnnouncement } from './useAnnouncement';
+
+/** True around fields whose words the keyboard should neither suggest nor check. */
+export const PrivateTypingContext = createContext(false);
+
+const PRIVATE_TYPING = { autoCorrect: false, spellCheck: false };
 
 type Props = ComponentProps<typeof TextInput> & {
   label: string;
@@ -30,6 +40,7 @@ export function TextField({
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors, dark } = useTheme();
+  const isPrivate = use(PrivateTypingContext);
   useAnnouncement(error);
   const input = (
     <TextInput
@@ -42,6 +53,7 @@ export function TextField({
       placeholderTextColor={colors.muted}
       cursorColor={colors.primary}
       selectionHandleColor={colors.primary}
+      {...(isPrivate && PRIVATE_TYPING)}
       {...rest}
       style={[
         typeScale[variant],

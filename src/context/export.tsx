@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { withChosenFolder } from '../export/folder';
 import { ExportDialog, type ExportRun } from './exportDialog';
 import { useFeedback } from './feedback';
+import { useRequireAccess } from './lock';
 import { useNotebook } from './notebook';
 
 /** A run that ends sooner shows no progress, which would only flash. */
@@ -35,24 +36,28 @@ export function ExportProvider({
 }): ReactElement {
   const { t } = useTranslation();
   const { toast } = useFeedback();
-  const { services, exporter } = useNotebook();
+  const { services, exporter, lock } = useNotebook();
+  const requireAccess = useRequireAccess();
   const [run, setRun] = useState<ExportRun>({ done: 0, total: 1 });
   const [visible, setVisible] = useState(false);
   const stopperRef = useRef<AbortController>(null);
 
   async function exportNotes(ids: readonly string[]): Promise<boolean> {
-    if (stopperRef.current) return false;
+    if (!(await requireAccess(ids)) || stopperRef.current) return false;
     stopperRef.current = new AbortController();
     const { signal } = stopperRef.current;
     const onProgress = (done: number) => setRun({ done, total: ids.length });
 
-    const result = await withChosenFolder(services.folders, folder => {
+    const choose = () => lock.errand(() => services.folders.choose());
+    const result = await withChosenFolder({ choose }, async folder => {
+      // The lock closes during a very long stay in the chooser.
+      await requireAccess(ids);
       onProgress(0);
       const cancelTimer = services.clock.after(PROGRESS_DELAY_MS, () =>
         setVisible(true),
       );
-      return exporter
-        .run(ids, folder, { signal, onProgress })
+      return lock
+        .keepKey(() => exporter.run(ids, folder, { signal, onProgress }))
         .finally(cancelTimer);
     }).catch(() => null);
     stopperRef.current = null;

@@ -11,10 +11,12 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { ConfirmDialog, type Question } from '../components/ConfirmDialog';
+import { CoverContext } from '../components/Cover';
 import { AboveOverlayContext } from '../components/Overlay';
 import { Toast } from '../components/Toast';
 import type { Action } from '../components/Touchable';
 import { newId } from '../model/id';
+import { SealBroken } from '../ports/sealer';
 import { StorageFull } from '../store/errors';
 
 const TOAST_MS = 4000;
@@ -92,7 +94,8 @@ export function useFeedback(): Feedback {
 /** The wording for a write that failed. */
 export function failureKey(
   error: unknown,
-): 'common.storageFull' | 'common.failed' {
+): 'common.storageFull' | 'common.failed' | 'lock.damaged.toast' {
+  if (error instanceof SealBroken) return 'lock.damaged.toast';
   return error instanceof StorageFull ? 'common.storageFull' : 'common.failed';
 }
 
@@ -105,16 +108,24 @@ export function FeedbackProvider({
     createStore<Board>(() => ({ overlays: [], notice: null, questions: [] })),
   );
   const notice = useStore(board, state => state.notice);
+  const covering = use(CoverContext);
 
   useEffect(() => {
-    if (!notice) return;
+    if (!notice || covering !== 'none') return;
     AccessibilityInfo.announceForAccessibility(notice.message);
     const timer = setTimeout(
       () => board.setState({ notice: null }),
       notice.action ? TOAST_WITH_ACTION_MS : TOAST_MS,
     );
     return () => clearTimeout(timer);
-  }, [board, notice]);
+  }, [board, notice, covering]);
+
+  useEffect(() => {
+    if (covering !== 'shut') return;
+    // The screens that asked are gone.
+    board.getState().questions.forEach(({ resolve }) => resolve(false));
+    board.setState({ questions: [], notice: null });
+  }, [board, covering]);
 
   return (
     <BoardContext value={board}>
@@ -140,9 +151,10 @@ function OverlayOutlet(): ReactElement {
 }
 
 /** Draws what was posted while this overlay, or the app beneath them all, was topmost. */
-function Outlet({ overlay }: { overlay?: string }): ReactElement {
+function Outlet({ overlay }: { overlay?: string }): ReactElement | null {
   const board = useBoard();
   const { overlays, notice, questions } = useStore(board);
+  if (use(CoverContext) === 'shut') return null;
   const [asked] = questions;
   const isHere = ({ over }: Posted) =>
     over.filter(id => overlays.includes(id)).at(-1) === overlay;

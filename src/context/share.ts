@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { shareText } from '../export/text';
 import { hasContent } from '../model/content';
 import { useFeedback } from './feedback';
+import { useRequireAccess } from './lock';
 import { useNotebook } from './notebook';
 
 /** Shares a text note or checklist as the user last left it, so it works on a full disk too. */
@@ -9,8 +10,10 @@ export function useShare(): { shareNote: (id: string) => Promise<boolean> } {
   const { t } = useTranslation();
   const { drafts, services } = useNotebook();
   const { attempt, toast } = useFeedback();
+  const requireAccess = useRequireAccess();
   return {
-    shareNote: id =>
+    shareNote: async id =>
+      (await requireAccess([id])) &&
       attempt(async () => {
         const note = await drafts.read(id);
         if (!note) return toast(t('editor.missing'));

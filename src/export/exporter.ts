@@ -1,15 +1,13 @@
 import type { ClipVault } from '../audio/vault';
 import type { Drafts } from '../editing/drafts';
 import type { Note, NoteHead } from '../model/note';
-import type { ChosenFolder } from '../ports/folders';
+import { meansNoRoom, type ChosenFolder } from '../ports/folders';
 import { LockClosed } from '../ports/sealer';
 import type { Notes } from '../store/NoteStore';
 import { writeWhole } from './folder';
 import { createNamer, type Namer } from './names';
 import { sketchToSvg } from './svg';
 import { fileText } from './text';
-
-const NO_ROOM = /ENOSPC|no space|enough space|out of space|quota/i;
 
 interface Omission<Reason> {
   readonly id: string;
@@ -133,5 +131,5 @@ export function createExporter({
 }
 
 function whyUnwritten(error: unknown): 'full' | 'unwritable' {
-  return NO_ROOM.test(String(error)) ? 'full' : 'unwritable';
+  return meansNoRoom(error) ? 'full' : 'unwritable';
 }

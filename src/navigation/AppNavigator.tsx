@@ -1,9 +1,14 @@
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  type NavigationState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
+import { CoverContext } from '../components/Cover';
 import { AudioNotices } from '../screens/editor/audio/AudioNotices';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { LockScreen } from '../screens/lock/LockScreen';
 import { ArchiveScreen } from '../screens/notes/ArchiveScreen';
 import { TrashScreen } from '../screens/notes/TrashScreen';
 import { ReminderSheet } from '../screens/reminders/ReminderSheet';
@@ -27,12 +32,27 @@ const SHEET = {
   contentStyle: { backgroundColor: 'transparent' },
 } as const;
 
-export function AppNavigator(): ReactElement {
+/** Behind the lock's gate no screen is rendered, and afterwards the user is back in the same place. */
+export function AppNavigator(): ReactElement | null {
+  const [place, setPlace] = useState<NavigationState>();
+  if (use(CoverContext) === 'shut') return null;
+  return <Screens place={place} onMove={setPlace} />;
+}
+
+interface Props {
+  place: NavigationState | undefined;
+  onMove: (place: NavigationState | undefined) => void;
+}
+
+function Screens({ place, onMove }: Props): ReactElement {
+  const inView = use(CoverContext) === 'none';
   const theme = useTheme().navigation;
   const [ready, setReady] = useState(false);
   return (
     <NavigationContainer
       theme={theme}
+      initialState={place}
+      onStateChange={onMove}
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
@@ -42,6 +62,7 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen name="Archive" component={ArchiveScreen} />
         <Stack.Screen name="Trash" component={TrashScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Lock" component={LockScreen} />
         <Stack.Screen name="Permissions" component={PermissionsScreen} />
         <Stack.Screen name="Reminders" component={RemindersScreen} />
         <Stack.Screen
@@ -50,7 +71,7 @@ export function AppNavigator(): ReactElement {
           options={SHEET}
         />
       </Stack.Navigator>
-      {ready && (
+      {ready && inView && (
         <>
           <ReminderTapListener />
           <CaptureListener />

@@ -21,6 +21,7 @@ export type StackRoutes = {
   Reminder: { noteId: string };
   Reminders: undefined;
   Permissions: undefined;
+  Lock: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { i18n } from 'i18next';
 import { createAudio, type Audio } from '../audio';
-import { createPlainVault, type ClipVault } from '../audio/vault';
+import type { ClipVault } from '../audio/vault';
 import { createBackups, type Backups } from '../backup';
 import { openStaging, type OpenStaging } from '../backup/staging/staging';
 import { createCapture, type Capture } from '../capture/capture';
@@ -9,6 +9,9 @@ import { createDrafts, type Drafts } from '../editing/drafts';
 import { createExporter, type Exporter } from '../export/exporter';
 import { displayTitle } from '../i18n/format';
 import { createImporter, type Importer } from '../import/importer';
+import { createKeyring } from '../lock/keyring';
+import { loadLock, type Lock } from '../lock/lock';
+import { createSealingVault } from '../lock/vault';
 import type { Services } from '../ports/services';
 import { createReminders, type ReminderService } from '../reminders/reminders';
 import type { NoteStore } from '../store/NoteStore';
@@ -31,26 +34,41 @@ export interface Notebook {
   readonly capture: Capture;
   readonly exporter: Exporter;
   readonly reminders: ReminderService;
+  readonly lock: Lock;
 }
 
 /** Starts no work of its own, because Android also runs it without a screen. */
 export async function assembleNotebook(services: Services): Promise<Notebook> {
   const { alarms, clock, crypto, files, lifecycle, sql } = services;
   const i18n = wordingFor(services);
-  const store = await openStore({ sql, clock });
+  const keyring = createKeyring(crypto);
+  const { sealer } = keyring;
+  const store = await openStore({ sql, clock, sealer });
   const drafts = createDrafts(store.notes, clock);
   const reminders = createReminders({
     store,
-    alarms,
+    alarms: {
+      ...alarms,
+      requestAccess: () => lock.errand(() => alarms.requestAccess()),
+    },
     clock,
     i18n,
-    hideTitles: () => Promise.resolve(false),
+    hideTitles: () => Promise.resolve(lock.state.getState().guardsApp),
   });
-  const vault = createPlainVault(files);
+  const vault = createSealingVault({
+    crypto,
+    sealer,
+    files,
+    notes: store.notes,
+  });
   const gate = new Mutex();
   const transfers = { clock, crypto, files, store, drafts, vault, gate };
+  const microphone = {
+    ...services.audio.microphone,
+    request: () => lock.errand(() => services.audio.microphone.request()),
+  };
   const audio = createAudio({
-    devices: services.audio,
+    devices: { ...services.audio, microphone },
     clock,
     files,
     lifecycle,
@@ -59,6 +77,12 @@ export async function assembleNotebook(services: Services): Promise<Notebook> {
     vault,
     gate,
     t: i18n.t,
+  });
+  const lock: Lock = await loadLock({
+    ...transfers,
+    keyring,
+    audio,
+    reminders,
   });
   const exporter = createExporter({
     drafts,
@@ -82,5 +106,6 @@ export async function assembleNotebook(services: Services): Promise<Notebook> {
     capture,
     exporter,
     reminders,
+    lock,
   };
 }

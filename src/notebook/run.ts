@@ -12,6 +12,7 @@ export function runNotebook({
   audio,
   capture,
   gate,
+  lock,
 }: Notebook): () => void {
   const { clock, files, lifecycle } = services;
   // What cannot be removed now is tried again at the next launch.
@@ -20,6 +21,7 @@ export function runNotebook({
     lifecycle.subscribe(() => void drafts.flushAll()),
     reminders.start(lifecycle),
     audio.run(),
+    lock.run(lifecycle),
     capture.run(),
     startScrubbing({
       store,

@@ -3,6 +3,7 @@ import { duplicateNote } from '../../editing/duplicate';
 import type { NoteType } from '../../model/note';
 import { useExport } from '../export';
 import { useFeedback } from '../feedback';
+import { useRequireAccess } from '../lock';
 import { useNotebook } from '../notebook';
 import { useShare } from '../share';
 import { useSteps, type NoteAction, type Target } from './target';
@@ -12,6 +13,7 @@ export function useDuplicate(target: Target): NoteAction | null {
   const { store, services } = useNotebook();
   const { toast } = useFeedback();
   const { whenStored, endSelection } = useSteps(target);
+  const requireAccess = useRequireAccess();
   const id = onlyId(target);
   if (id === undefined) return null;
   return {
@@ -19,6 +21,7 @@ export function useDuplicate(target: Target): NoteAction | null {
     label: t('actions.duplicate'),
     onPress: () =>
       whenStored(async () => {
+        if (!(await requireAccess([id]))) return;
         await duplicateNote({ ...services, store }, id, title =>
           t('actions.copyTitle', { title }),
         );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { MenuItem } from '../../components/Menu';
+import { errorFor } from '../../editing/Draft';
 import type { NoteType } from '../../model/note';
-import { StorageFull } from '../../store/errors';
 import type { Filing } from '../../store/NoteStore';
 import { useFeedback } from '../feedback';
 import { useNotebook } from '../notebook';
@@ -40,9 +40,7 @@ export function useSteps({ ids, place, onDone }: Target): Steps {
 
   async function saveEdits(): Promise<void> {
     if (await drafts.flushAll()) return;
-    throw drafts.failure.getState() === 'full'
-      ? new StorageFull()
-      : new Error('An edit is not saved');
+    throw errorFor(drafts.failure.getState());
   }
 
   return {

@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { useFeedback } from '../../context/feedback';
 import type { ScreenProps, StackRoutes } from '../../navigation/types';
 import { useOpenEditor } from '../../navigation/useOpenEditor';
+import { LockedNote, NoteGuard } from '../lock/LockedNote';
 import { EditorBody } from './EditorBody';
 import { useOpenDraft } from './useOpenDraft';
 
@@ -41,11 +42,27 @@ function Visit({ params, onRetry }: VisitProps): ReactElement {
     if (opening === 'missing') showList();
   }, [opening]);
 
-  if (typeof opening === 'object') return <EditorBody draft={opening} />;
+  if (typeof opening === 'object') {
+    return (
+      <NoteGuard draft={opening} onOpened={onRetry}>
+        <EditorBody draft={opening} />
+      </NoteGuard>
+    );
+  }
+  if (opening === 'locked') {
+    return <LockedNote id={params.noteId} onOpened={onRetry} />;
+  }
   // A note loads while the screen slides in, so a spinner would only flash.
   return (
     <Screen>
       <Header onBack={() => navigation.goBack()} />
+      {opening === 'damaged' && (
+        <EmptyState
+          icon="warning"
+          title={t('lock.damaged.title')}
+          message={t('lock.damaged.message')}
+        />
+      )}
       {opening === 'failed' && (
         <EmptyState
           icon="warning"

@@ -2,8 +2,10 @@ import { useEffect, useState } from 'react';
 import { useNotebook } from '../../context/notebook';
 import type { Draft } from '../../editing/Draft';
 import type { StackRoutes } from '../../navigation/types';
+import { LockClosed, SealBroken } from '../../ports/sealer';
 
-type Opening = Draft | 'loading' | 'missing' | 'failed';
+type Refusal = 'locked' | 'damaged' | 'failed';
+type Opening = Draft | 'loading' | 'missing' | Refusal;
 
 /** Holds the note's draft for as long as the caller is mounted. */
 export function useOpenDraft({
@@ -17,10 +19,9 @@ export function useOpenDraft({
 
   useEffect(() => {
     let wanted = true;
-    const opened = drafts.open(noteId, fields).then(
-      draft => draft ?? ('missing' as const),
-      () => 'failed' as const,
-    );
+    const opened = drafts
+      .open(noteId, fields)
+      .then(draft => draft ?? ('missing' as const), refusalFor);
     void opened.then(result => {
       const trashed = typeof result === 'object' && result.inTrash;
       if (wanted) setOpening(trashed ? 'missing' : result);
@@ -34,4 +35,9 @@ export function useOpenDraft({
   }, [drafts, noteId, fields]);
 
   return opening;
+}
+
+function refusalFor(error: unknown): Refusal {
+  if (error instanceof LockClosed) return 'locked';
+  return error instanceof SealBroken ? 'damaged' : 'failed';
 }

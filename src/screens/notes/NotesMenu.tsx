@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Menu, type MenuItem } from '../../components/Menu';
+import { useLockNow } from '../../context/lock';
 import { useSettings } from '../../context/settings';
 
 export function NotesMenu({ select }: { select: MenuItem }): ReactElement {
@@ -25,6 +26,7 @@ export function NotesMenu({ select }: { select: MenuItem }): ReactElement {
       label: t('notes.trash'),
       onPress: () => navigation.navigate('Trash'),
     },
+    useLockNow() ?? false,
   ];
   return (
     <Menu

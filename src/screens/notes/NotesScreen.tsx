@@ -9,6 +9,7 @@ import { useCategories } from '../../context/categories';
 import { useArchiveHasHits } from '../../context/notes';
 import { newId } from '../../model/id';
 import type { ScreenProps, TabRoutes } from '../../navigation/types';
+import { BackupHint } from '../backup/BackupHint';
 import { NewNoteMenu } from './NewNoteMenu';
 import { NoteBrowser } from './NoteBrowser';
 import { NotesMenu } from './NotesMenu';
@@ -47,6 +48,8 @@ export function NotesScreen({ navigation, route }: Props): ReactElement {
               label={t('notes.archiveHits')}
               onPress={() => navigation.navigate('Archive', { search })}
             />
+          ) : search === '' && categoryId === undefined ? (
+            <BackupHint />
           ) : undefined
         }
         floating={

@@ -9,6 +9,9 @@ import { Section } from '../../components/Section';
 import { Toggle } from '../../components/Toggle';
 import { useChangeSettings, useSettings } from '../../context/settings';
 import { useTrash } from '../../context/trash';
+import { BackupRow } from '../backup/BackupRow';
+import { ImportRow } from '../import/ImportRow';
+import { LockRow } from '../lock/LockRow';
 import { SortRow } from './SortRow';
 
 export function SettingsScreen(): ReactElement {
@@ -42,12 +45,17 @@ export function SettingsScreen(): ReactElement {
             onChange={trash.setKept}
           />
         </Section>
+        <Section title={t('backup.section')}>
+          <BackupRow />
+          <ImportRow />
+        </Section>
         <Section title={t('settings.privacy')}>
           <Row
             icon="privacy"
             label={t('settings.promise')}
             detail={t('settings.promiseDetail')}
           />
+          <LockRow />
           <Row
             icon="key"
             label={t('settings.permissions.title')}

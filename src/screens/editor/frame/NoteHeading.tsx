@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
+import { Icon } from '../../../components/Icon';
 import { useOverlay } from '../../../components/useOverlay';
 import { useCategories } from '../../../context/categories';
 import type { Draft } from '../../../editing/Draft';
@@ -61,11 +62,17 @@ function CategoryChip({ draft }: Props): ReactElement {
 function SaveState({ draft }: Props): ReactElement | null {
   const { t } = useTranslation();
   const status = useStore(draft.state, state => state.status);
+  const locked = useStore(draft.state, state => state.locked);
   if (status === 'empty') return null;
   return (
-    <AppText variant="caption" color="muted">
-      {t(`editor.status.${status}`)}
-    </AppText>
+    <View style={styles.state}>
+      {locked && (
+        <Icon name="lock" size={16} color="muted" label={t('lock.locked')} />
+      )}
+      <AppText variant="caption" color="muted">
+        {t(`editor.status.${status}`)}
+      </AppText>
+    </View>
   );
 }
 
@@ -77,4 +84,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: MARGIN,
   },
+  state: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -1,0 +1,107 @@
+import { createPlainVault, extensionOf, type ClipVault } from '../audio/vault';
+import { fileSink, fileSource } from '../backup/fileStreams';
+import { pipe } from '../model/bytes';
+import { newId } from '../model/id';
+import {
+  clipPath,
+  isSealed,
+  plainName,
+  sealedName,
+  TEMP_FOLDER,
+} from '../model/paths';
+import type { PrivateFiles } from '../ports/files';
+import type { Notes } from '../store/NoteStore';
+import {
+  openClip,
+  playableSize,
+  sealClip,
+  type ClipCipher,
+} from './sealedClip';
+
+export interface SealingVault extends ClipVault {
+  /** Writes a sealed copy of a plain clip, or a plain copy of a sealed one. It appears whole or not at all. */
+  convert(file: string, copy: string): Promise<void>;
+  /** Deletes every playable copy that is still on loan. */
+  removeCopies(): Promise<void>;
+}
+
+interface Needs extends ClipCipher {
+  readonly files: PrivateFiles;
+  readonly notes: Pick<Notes, 'heads'>;
+}
+
+export function createSealingVault(needs: Needs): SealingVault {
+  const { files, notes } = needs;
+  const plain = createPlainVault(files);
+  const copies = new Set<string>();
+
+  async function removeCopy(path: string): Promise<void> {
+    await files.remove(path);
+    copies.delete(path);
+  }
+
+  async function temporaryCopy(file: string): Promise<string> {
+    const path = `${TEMP_FOLDER}/${nameForCopy(file)}`;
+    const source = await fileSource(files, clipPath(file));
+    const sink = fileSink(files, path);
+    copies.add(path);
+    try {
+      await (isSealed(file)
+        ? pipe(await openClip(needs, source), sink)
+        : pipe(source, sealClip(needs, sink)));
+    } catch (error) {
+      await Promise.allSettled([removeCopy(path)]);
+      throw error;
+    }
+    return path;
+  }
+
+  async function convert(file: string, copy: string): Promise<void> {
+    const path = await temporaryCopy(file);
+    try {
+      await files.move(path, clipPath(copy));
+    } finally {
+      await Promise.allSettled([removeCopy(path)]);
+    }
+  }
+
+  return {
+    convert,
+    async keep(noteId, file) {
+      const [note] = await notes.heads([noteId]);
+      if (!note?.locked || isSealed(file)) return file;
+      // Needs no write to the database, which may be full: recovery finds the sealed file by its name.
+      await convert(file, sealedName(file));
+      await Promise.allSettled([files.remove(clipPath(file))]);
+      return sealedName(file);
+    },
+    async borrow(noteId, file) {
+      if (!isSealed(file)) return plain.borrow(noteId, file);
+      const path = await temporaryCopy(file);
+      const release = () => removeCopy(path);
+      return { path, extension: extensionOf(path), release };
+    },
+    async read(noteId, file) {
+      const stored = await plain.read(noteId, file);
+      if (!stored || !isSealed(file)) return stored;
+      return {
+        size: playableSize(stored.size),
+        extension: extensionOf(plainName(file)),
+        source: await openClip(needs, stored.source),
+      };
+    },
+    seal: (_noteId, file, sink) => ({
+      file: sealedName(file),
+      sink: sealClip(needs, sink),
+    }),
+    async removeCopies() {
+      await Promise.allSettled([...copies].map(removeCopy));
+    },
+  };
+}
+
+/** A fresh name, since the sweeper may still be after an old one. */
+export function nameForCopy(file: string): string {
+  const name = `${newId()}.${extensionOf(plainName(file))}`;
+  return isSealed(file) ? name : sealedName(name);
+}
