@@ -27,6 +27,7 @@ export const services: Services = {
   folders,
   lifecycle,
   links,
+  locale: () => navigator.language,
   MomentPicker: BrowserMomentPicker,
   screenEdges: browserScreenEdges(),
   shareSheet,

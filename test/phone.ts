@@ -41,6 +41,7 @@ export function createPhone() {
     files,
     folders: createFakeFolders(folder),
     links: createFakeLinks(),
+    locale: () => phone.locale,
     MomentPicker: FakeMomentPicker,
     shareSheet: createFakeShareSheet(),
     systemSettings: createFakeSystemSettings(),
@@ -67,6 +68,7 @@ export function createPhone() {
 
   const phone = {
     folder,
+    locale: 'en-US',
     services: startProcess(),
     notebook: () => openNotebook(phone.services),
     /** Ends the process with no chance to save, and starts another. */

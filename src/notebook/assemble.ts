@@ -7,6 +7,7 @@ import { openStaging, type OpenStaging } from '../backup/staging/staging';
 import { createCapture, type Capture } from '../capture/capture';
 import { createDrafts, type Drafts } from '../editing/drafts';
 import { createExporter, type Exporter } from '../export/exporter';
+import { followLocale } from '../i18n';
 import { displayTitle } from '../i18n/format';
 import { createImporter, type Importer } from '../import/importer';
 import { createKeyring } from '../lock/keyring';
@@ -41,6 +42,7 @@ export interface Notebook {
 export async function assembleNotebook(services: Services): Promise<Notebook> {
   const { alarms, clock, crypto, files, lifecycle, sql } = services;
   const i18n = wordingFor(services);
+  await followLocale(i18n, services.locale());
   const keyring = createKeyring(crypto);
   const { sealer } = keyring;
   const store = await openStore({ sql, clock, sealer });

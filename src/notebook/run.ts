@@ -1,3 +1,4 @@
+import { followLocale } from '../i18n';
 import { TEMP_FOLDER } from '../model/paths';
 import type { PrivateFiles } from '../ports/files';
 import { startScrubbing } from '../upkeep/scrubbing';
@@ -6,6 +7,7 @@ import type { Notebook } from './assemble';
 /** Starts the work that goes on while the app has a screen, and returns the function that stops it. */
 export function runNotebook({
   services,
+  i18n,
   store,
   drafts,
   reminders,
@@ -19,6 +21,7 @@ export function runNotebook({
   gate.runExclusive(() => emptyTempFolder(files)).catch(() => undefined);
   const stops = [
     lifecycle.subscribe(() => void drafts.flushAll()),
+    lifecycle.subscribe(() => void followLocale(i18n, services.locale())),
     reminders.start(lifecycle),
     audio.run(),
     lock.run(lifecycle),

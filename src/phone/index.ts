@@ -49,6 +49,7 @@ export const services: Services = {
   folders: createFolders({ picker, fileAccess, root }),
   lifecycle: createLifecycle(AppState),
   links: createLinks(Linking, AppState),
+  locale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
   MomentPicker: createMomentPicker(pickers, os),
   screenEdges: phoneScreenEdges(edges),
   shareSheet: phoneShareSheet(Share),

@@ -8,6 +8,7 @@ import type { PrivateFiles } from './files';
 import type { Folders } from './folders';
 import type { Lifecycle } from './lifecycle';
 import type { Links } from './links';
+import type { Locale } from './locale';
 import type { MomentPicker } from './momentPicker';
 import type { ScreenEdges } from './screenEdges';
 import type { ShareSheet } from './shareSheet';
@@ -26,6 +27,7 @@ export interface Services {
   readonly folders: Folders;
   readonly lifecycle: Lifecycle;
   readonly links: Links;
+  readonly locale: Locale;
   readonly MomentPicker: MomentPicker;
   readonly screenEdges: ScreenEdges;
   readonly shareSheet: ShareSheet;
