@@ -6,6 +6,7 @@ import { withChosenFolder } from '../../export/folder';
 import { displayTitle } from '../../i18n/format';
 import type { ChosenFolder } from '../../ports/folders';
 import { useFeedback } from '../feedback';
+import { useRequireLock } from '../lock';
 import { useNotebook } from '../notebook';
 import type { Answer, Report } from './board';
 import { useSteps } from './steps';
@@ -20,7 +21,8 @@ const WORDED = [
 export function useMaking(): () => Promise<boolean> {
   const { t } = useTranslation();
   const { toast, confirm } = useFeedback();
-  const { services, store, backups } = useNotebook();
+  const { services, store, backups, lock } = useNotebook();
+  const requireLock = useRequireLock();
   const { alone, ask, work, report } = useSteps();
 
   async function askForProtection(hasLocked: boolean): Promise<Answer> {
@@ -53,14 +55,19 @@ export function useMaking(): () => Promise<boolean> {
 
   async function run(): Promise<boolean> {
     const hasLocked = (await store.notes.lockedIds()).length > 0;
-    const answer = await askForProtection(hasLocked);
+    const mayRead = async () => !hasLocked || (await requireLock());
+    const answer = (await mayRead()) && (await askForProtection(hasLocked));
     if (!answer) return false;
-    const result = await withChosenFolder(services.folders, folder =>
-      write(folder, answer.passphrase),
+    const choose = () => lock.errand(() => services.folders.choose());
+    const result = await withChosenFolder(
+      { choose },
+      // The lock closes during a very long stay in the chooser.
+      async folder => (await mayRead()) && write(folder, answer.passphrase),
     );
-    if (result) await report(reportOf(t, result));
-    else toast(t('backup.making.noFolder'));
-    return result !== null;
+    if (result === null) toast(t('backup.making.noFolder'));
+    if (!result) return false;
+    await report(reportOf(t, result));
+    return true;
   }
 
   async function explain(error: unknown): Promise<false> {

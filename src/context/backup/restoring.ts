@@ -6,6 +6,7 @@ import type { Summary } from '../../backup/schemas';
 import type { Tally } from '../../backup/staging/arrival';
 import { useFormat } from '../../i18n/format';
 import { useFeedback } from '../feedback';
+import { useRequireLock } from '../lock';
 import { useNotebook } from '../notebook';
 import type { Report } from './board';
 import { useSteps } from './steps';
@@ -25,6 +26,7 @@ export function useRestoring(): (path: string) => Promise<boolean> {
   const format = useFormat();
   const { toast, confirm } = useFeedback();
   const { services, backups } = useNotebook();
+  const requireLock = useRequireLock();
   const { alone, ask, work, report } = useSteps();
 
   async function open(path: string): Promise<BackupFile | undefined> {
@@ -59,9 +61,7 @@ export function useRestoring(): (path: string) => Promise<boolean> {
     });
   }
 
-  async function run(path: string): Promise<boolean> {
-    const file = await open(path);
-    if (!file || !(await agreesTo(file.summary))) return false;
+  async function merge(file: BackupFile): Promise<true> {
     const tally = await work(
       t('backup.restoring.running'),
       share => t(`backup.restoring.${share < 1 ? 'reading' : 'merging'}`),
@@ -69,6 +69,21 @@ export function useRestoring(): (path: string) => Promise<boolean> {
     );
     await report(reportOf(t, tally));
     return true;
+  }
+
+  async function run(path: string): Promise<boolean> {
+    const file = await open(path);
+    if (!file || !(await agreesTo(file.summary))) return false;
+    if (file.summary.lockedNotes > 0)
+      return (await requireLock()) && merge(file);
+    return merge(file).catch(async (error: unknown) => {
+      if (faultOf(error) !== 'lockClosed') throw error;
+      await report({
+        title: t('backup.restoring.lockedHereTitle'),
+        paragraphs: [t('backup.restoring.lockedHere')],
+      });
+      return (await requireLock()) && merge(file);
+    });
   }
 
   async function explain(error: unknown): Promise<false> {

@@ -18,7 +18,7 @@ interface Steps {
 /** What the backup and the restore are both made of. */
 export function useSteps(): Steps {
   const board = useBackupBoard();
-  const { services } = useNotebook();
+  const { services, lock } = useNotebook();
 
   return {
     async alone(flow) {
@@ -54,14 +54,14 @@ export function useSteps(): Steps {
       signal.addEventListener('abort', () => show(shown.share));
       show(0);
       services.audio.keepScreenOn(true);
-      return task({ signal, onProgress }).finally(() =>
-        services.audio.keepScreenOn(false),
-      );
+      return lock
+        .keepKey(() => task({ signal, onProgress }))
+        .finally(() => services.audio.keepScreenOn(false));
     },
 
     report: report =>
-      new Promise(dismissed =>
+      new Promise<void>(dismissed =>
         board.setState({ job: { ...report, dismissed } }),
-      ),
+      ).finally(() => board.setState({ job: null })),
   };
 }

@@ -62,6 +62,9 @@ export default {
       "{{count, number}} note is locked, and will be kept under this phone's lock.",
     locked_other:
       "{{count, number}} notes are locked, and will be kept under this phone's lock.",
+    lockedHereTitle: 'The lock is needed',
+    lockedHere:
+      'A note in this backup is locked on this phone. Open the lock next, and the restore will go on.',
     confirm: 'Restore',
     running: 'Restoring',
     reading: 'Reading the backup. Keep the app open.',

@@ -8,7 +8,7 @@ import { Dialog } from '../../components/Dialog';
 import { Omissions } from '../../components/Omissions';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import type { Board } from '../../context/backup/board';
+import type { Board, Report } from '../../context/backup/board';
 
 export function JobDialog({
   job,
@@ -16,7 +16,7 @@ export function JobDialog({
   job: NonNullable<Board['job']>;
 }): ReactElement {
   const { t } = useTranslation();
-  const [read, setRead] = useState(false);
+  const [read, setRead] = useState<Report>();
   useAnnouncement(job.title);
 
   if ('share' in job) {
@@ -44,12 +44,12 @@ export function JobDialog({
   const { paragraphs, advice, leftOut = [] } = job;
   return (
     <Dialog
-      visible={!read}
+      visible={read !== job}
       holdsInput
       title={job.title}
-      onClose={() => setRead(true)}
+      onClose={() => setRead(job)}
       onClosed={job.dismissed}
-      actions={<Button label={t('common.ok')} onPress={() => setRead(true)} />}
+      actions={<Button label={t('common.ok')} onPress={() => setRead(job)} />}
     >
       {paragraphs.map(paragraph => (
         <AppText key={paragraph} color="muted">
