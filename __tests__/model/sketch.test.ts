@@ -132,6 +132,22 @@ describe('pen-up', () => {
     ).toBeLessThan(0.5);
   });
 
+  test('a circle flicked in twelve samples is round, and a box keeps its corners', () => {
+    const samples = Array.from({ length: 13 }, (_, hour) => [
+      120 * Math.cos((hour * Math.PI) / 6),
+      120 * Math.sin((hour * Math.PI) / 6),
+    ]);
+    const [{ points }] = strokesOf(PEN, samples, 1);
+    const errors = smoothCurves(points)
+      .map(curve => pointOn(curve, 0.5))
+      .filter(([x]) => x < 100)
+      .map(point => Math.abs(distance(point, [0, 0]) - 120));
+    expect(errors.length).toBeGreaterThan(10);
+    expect(Math.max(...errors)).toBeLessThan(0.5);
+    const box = line('0,0 120,0 120,90 0,90 0,0');
+    expect(strokesOf(PEN, box, 1)[0].points).toEqual(box);
+  });
+
   test('a very long line becomes joined strokes of bounded size', () => {
     const zigzag = Array.from({ length: 2500 }, (_, step) => [
       (step % 2) * 50,
@@ -258,6 +274,12 @@ describe('the SVG', () => {
     expect(pathsOf(sketchToSvg(body))[0]).toBe('');
   });
 
+  test('ink beside the page, which the canvas never showed, is not in the file', () => {
+    const beside = word([-200, 100]);
+    const svg = sketchToSvg(sketchOf([ink([...beside, [40, 100]])]));
+    expect(svg).toMatch(/<path d="M-[23][\d.]* [\d.]+L40 100"/);
+  });
+
   test('a line loses the part under the eraser, and later ink stays whole', () => {
     const across = line('0,100 300,100');
     const svg = sketchToSvg(
@@ -338,6 +360,11 @@ describe('the thumbnail', () => {
       'M100 100h0.01',
     );
     expect(thumbnailOf(emptyBody('sketch')).paths).toEqual([]);
+  });
+
+  test('does not join a line that left the page to where it came back', () => {
+    const body = sketchOf([ink(line('50,100 50,-80 300,-80 300,100'))]);
+    expect(thumbnailOf(body).paths[0].d).toBe('M16 134L16 66M184 66L184 134');
   });
 
   test('holds no erased ink', () => {

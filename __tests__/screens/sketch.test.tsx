@@ -106,6 +106,17 @@ test('each stroke takes the chosen pen, and choosing a colour puts the eraser do
   ]);
 });
 
+test('rubbing a blank page keeps no note', async () => {
+  await launchApp();
+  await pressText('New note');
+  await press('New sketch note');
+  await layOut();
+  await press('Eraser');
+  await draw('10,10 90,90');
+  await press('Back');
+  expect(screen.getByText(/No notes yet/)).toBeOnTheScreen();
+});
+
 test('Clear asks first, and is one undo step', async () => {
   const body = crowdedSketch(3);
   const { stored } = await openSketch(body);

@@ -1,5 +1,6 @@
 import type { Point } from '../note';
-import { smoothCurves } from './curves';
+import { samePoint, smoothCurves } from './curves';
+import { filledIn } from './fill';
 import { pathData, type InkPath } from './path';
 import { paintOf, type Pen } from './pens';
 import type { Size } from './viewport';
@@ -19,6 +20,7 @@ export class LiveLine {
   }
 
   extend(point: Point): void {
+    if (samePoint(point, this.tip)) return;
     this.points.push(point);
     this.tip = point;
   }
@@ -40,6 +42,9 @@ export class LiveLine {
 
   private piece(index: number): InkPath {
     const points = this.points.slice(index * PIECE, (index + 1) * PIECE + 1);
-    return { ...paintOf(this.pen), d: pathData(smoothCurves(points)) };
+    return {
+      ...paintOf(this.pen),
+      d: pathData(smoothCurves(filledIn(points))),
+    };
   }
 }

@@ -1,5 +1,6 @@
 import type { Point, SketchBody, Stroke } from '../note';
 import { withoutRepeats } from './curves';
+import { filledIn } from './fill';
 import type { Pen } from './pens';
 import { simplified } from './simplify';
 import type { Size } from './viewport';
@@ -22,7 +23,7 @@ export function strokesOf(
   scale: number,
 ): Stroke[] {
   const points = withoutRepeats(
-    simplified(line, TOLERANCE / scale).map(([x, y]) => [
+    simplified(filledIn(line), TOLERANCE / scale).map(([x, y]) => [
       Math.round(x * 10) / 10,
       Math.round(y * 10) / 10,
     ]),

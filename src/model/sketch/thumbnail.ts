@@ -1,5 +1,6 @@
 import type { Thumbnail } from '../listing';
 import type { Point, SketchBody } from '../note';
+import { boxAround } from './box';
 import {
   pointOn,
   samePoint,
@@ -50,15 +51,9 @@ function visibleLines(body: SketchBody): Line[] {
 
 /** Centres the ink, rather than the page, so that a small drawing can still be made out. */
 function framed(lines: readonly Line[]): Line[] {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const line of lines) {
-    for (const [x, y] of line.points) {
-      left = Math.min(left, x);
-      right = Math.max(right, x);
-      top = Math.min(top, y);
-      bottom = Math.max(bottom, y);
-    }
-  }
+  const { left, top, right, bottom } = boxAround(
+    lines.flatMap(line => line.points),
+  );
   const extent = Math.max(right - left, bottom - top);
   const scale = Math.min(1, (SIDE - 2 * MARGIN) / extent);
   return lines.map(({ color, width, points }) => ({

@@ -1,4 +1,5 @@
-import type { Point, SketchBody } from '../note';
+import type { Point, SketchBody, Stroke } from '../note';
+import { boxAround, isOnPage, overlap, type Box } from './box';
 import { Coverage } from './coverage';
 import {
   partOf,
@@ -54,12 +55,17 @@ function keepWhere(trace: Trace, matters: (tip: Point) => boolean): Trace {
   return { ...trace, curves };
 }
 
-/** One trace for each stroke, less the ink that later erasing wholly hides. */
+function boundsOf(stroke: Stroke): Box {
+  return boxAround(stroke.points, paintOf(stroke).width / 2);
+}
+
+/** One trace for each stroke, less the ink that lies off the page or that later erasing wholly hides. */
 export function withoutErasedInk(
   body: SketchBody,
   cellsPerUnit: number,
 ): Trace[] {
-  let erased: Coverage | undefined;
+  const erased = new Coverage(body, cellsPerUnit);
+  const rubbed: Box[] = [];
   return [...body.strokes]
     .reverse()
     .map(stroke => {
@@ -68,15 +74,17 @@ export function withoutErasedInk(
         erase: stroke.erase,
         curves: smoothCurves(stroke.points),
       };
+      const bounds = boundsOf(stroke);
       if (trace.erase) {
-        erased ??= new Coverage(body, cellsPerUnit);
         stamp(erased, trace);
+        rubbed.push(bounds);
         return trace;
       }
-      const cover = erased;
-      return cover
-        ? keepWhere(trace, tip => cover.anyClear(tip, trace.width / 2))
-        : trace;
+      const whole =
+        isOnPage(bounds, body) && !rubbed.some(box => overlap(box, bounds));
+      return whole
+        ? trace
+        : keepWhere(trace, tip => erased.anyClear(tip, trace.width / 2));
     })
     .reverse();
 }

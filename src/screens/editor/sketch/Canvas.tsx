@@ -61,7 +61,7 @@ export function Canvas({ draft, easel }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  desk: { flex: 1, margin: spacing.sm, marginTop: 0 },
+  desk: { flex: 1, margin: spacing.sm, marginTop: spacing.xs },
   frame: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

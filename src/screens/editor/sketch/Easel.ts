@@ -157,8 +157,11 @@ export class Easel {
     this.showLine();
     if (!stroke?.line.marks(stroke.scene.page)) return true;
     const { line, scene } = stroke;
+    const before = this.draft.state.getState().body;
+    // Rubbing blank paper must not count as content, or a note with nothing to see would be kept.
+    if (line.pen.erase && before.strokes.length === 0) return true;
     const body = withStrokes(
-      this.draft.state.getState().body,
+      before,
       strokesOf(line.pen, line.points, viewportOf(scene).scale),
       scene.page,
     );
