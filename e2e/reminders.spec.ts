@@ -94,6 +94,19 @@ test('Acceptance check 9: a past time is rejected', async ({ page, phone }) => {
   );
 });
 
+test('on a short screen, a refusal shows beside Save', async ({
+  page,
+  phone,
+}) => {
+  await phone.turnOn('Deny exact alarms');
+  await openSheet(page, 'Boiler');
+  await page.setViewportSize({ width: 568, height: 320 });
+  await choose(page, (await phone.now()) - 60 * MINUTE);
+  await button(page, 'Save').click();
+  await expect(page.getByText('Choose a time')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Save')).toBeInViewport();
+});
+
 test('a tap opens its note from a cold start, and only that once', async ({
   page,
   phone,

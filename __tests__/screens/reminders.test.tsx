@@ -6,6 +6,7 @@ import { newReminder } from '../../src/model/reminder';
 import { createMomentPicker } from '../../src/phone/momentPicker';
 import { addNotes, launchApp, restartApp, settle } from '../../test/app';
 import { createPhone } from '../../test/phone';
+import { finishPresenting } from '../../test/stack';
 import { setTimeZone } from '../../test/timeZone';
 
 const HOUR = 3_600_000;
@@ -30,9 +31,14 @@ async function press(name, role = 'button') {
   await settle();
 }
 
+async function pressBell(name = 'Reminder') {
+  await press(name);
+  await finishPresenting();
+}
+
 async function openSheet(title) {
   await press(new RegExp(title));
-  await press('Reminder');
+  await pressBell();
 }
 
 const pick = (label, time) =>
@@ -76,6 +82,15 @@ describe('the sheet', () => {
     },
   );
 
+  test('waits on iOS until its screen has been presented', async () => {
+    await launchWith(note('Boiler'));
+    await press(/Boiler/);
+    await press('Reminder');
+    expect(screen.queryByText('Repeat')).toBeNull();
+    await finishPresenting();
+    expect(screen.getByText('Repeat')).toBeOnTheScreen();
+  });
+
   test('needs a note with content, which it saves first', async () => {
     await launchWith();
     await press('New note');
@@ -85,7 +100,7 @@ describe('the sheet', () => {
       screen.getByText('Add a title or some content first.'),
     ).toBeOnTheScreen();
     await fireEvent.changeText(screen.getByLabelText('Title'), 'Boiler');
-    await press('Reminder');
+    await pressBell();
     await press('Save');
     expect(alarms.armed()).toMatchObject([{ title: 'Boiler', at: NOW + HOUR }]);
   });
@@ -113,7 +128,7 @@ describe('the sheet', () => {
       '2027-01-07T12:00',
       '2027-01-14T12:00',
     ]);
-    await press('Reminder');
+    await pressBell();
     expect(screen.getByText('Weekly')).toBeOnTheScreen();
     await press('Remove reminder');
     expect(times()).toEqual([]);
@@ -277,11 +292,23 @@ describe('the lists', () => {
       'Note yesterday',
     ]);
     expect(screen.getByText(/11:00.* · Daily/)).toBeOnTheScreen();
-    await press('Change the reminder of Note yesterday');
+    await pressBell('Change the reminder of Note yesterday');
     await press('Save');
     expect(screen.queryByText('Recently passed')).toBeNull();
     await press(/^Note later/);
     expect(await screen.findByDisplayValue('Note later')).toBeOnTheScreen();
+  });
+
+  test('Reminders moves a repeat on to its next day once its snooze has rung', async () => {
+    await alarms.requestAccess();
+    await launchWith(note('Pills', 1, 'daily'));
+    await openReminders();
+    const alarm = await ringAfter(1);
+    await settle(() => alarms.press('snoozed', alarm));
+    expect(screen.getByText(/Snoozed until 10:10/)).toBeOnTheScreen();
+    await ringAfter(1.5);
+    await returnToApp();
+    expect(screen.getByText(/10:00.* · Daily/)).toBeOnTheScreen();
   });
 
   test('Reminders offers to turn notifications on for restored reminders', async () => {

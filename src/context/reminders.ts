@@ -17,12 +17,12 @@ export function useReminder(noteId: string): UseQueryResult<Reminder | null> {
   });
 }
 
-export function useAgenda(): UseQueryResult<Agenda> {
-  const { store, services } = useNotebook();
+export function useAgenda(now: number): UseQueryResult<Agenda> {
+  const { store } = useNotebook();
   return useQuery({
     queryKey: ['reminders', 'agenda'],
-    queryFn: async () =>
-      agendaOf(await store.reminders.all(), services.clock.now()),
+    queryFn: () => store.reminders.all(),
+    select: notes => agendaOf(notes, now),
     gcTime: 0,
   });
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -73,6 +73,34 @@ export function ReminderForm({ noteId, current, onDone }: Props): ReactElement {
     onDone();
   }
 
+  // One at a time and next to Save, because a short screen shows little more than that.
+  function firstNotice(): ComponentProps<typeof Banner> | null {
+    if (last?.outcome === 'tooSoon') {
+      return { message: t('reminders.tooSoon', when(earliestTime(last.at))) };
+    }
+    if (silenced) {
+      return {
+        icon: 'bellOff',
+        message: t('reminders.denied'),
+        action: {
+          label: t('common.openSettings'),
+          onPress: () => openSettings('notifications'),
+        },
+      };
+    }
+    if (access?.exact !== false) return null;
+    return {
+      tone: 'info',
+      icon: 'alarm',
+      message: t('reminders.inexact'),
+      action: {
+        label: t('reminders.makePunctual'),
+        onPress: () => openSettings('alarms'),
+      },
+    };
+  }
+
+  const notice = firstNotice();
   return (
     <>
       <View style={styles.chips}>
@@ -86,12 +114,6 @@ export function ReminderForm({ noteId, current, onDone }: Props): ReactElement {
       </View>
       <MomentRow mode="date" at={choice.at} now={now} onChange={pick} />
       <MomentRow mode="time" at={choice.at} now={now} onChange={pick} />
-      {last?.outcome === 'tooSoon' && (
-        <Banner
-          message={t('reminders.tooSoon', when(earliestTime(last.at)))}
-          style={styles.notice}
-        />
-      )}
       <RepeatRow
         frequency={choice.frequency}
         onChange={frequency => setChoice({ ...choice, frequency })}
@@ -102,28 +124,8 @@ export function ReminderForm({ noteId, current, onDone }: Props): ReactElement {
           label={t('reminders.snoozed', { when: format.time(snoozedUntil) })}
         />
       )}
-      {silenced && (
-        <Banner
-          icon="bellOff"
-          message={t('reminders.denied')}
-          action={{
-            label: t('common.openSettings'),
-            onPress: () => openSettings('notifications'),
-          }}
-          style={styles.notice}
-        />
-      )}
-      {access?.exact === false && !silenced && (
-        <Banner
-          tone="info"
-          icon="alarm"
-          message={t('reminders.inexact')}
-          action={{
-            label: t('reminders.makePunctual'),
-            onPress: () => openSettings('alarms'),
-          }}
-          style={styles.notice}
-        />
+      {notice && (
+        <Banner key={notice.message} {...notice} style={styles.notice} />
       )}
       <View style={styles.buttons}>
         {current && (

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Sheet } from '../../components/Sheet';
 import { Spinner } from '../../components/Spinner';
 import { useReminder } from '../../context/reminders';
@@ -13,12 +14,18 @@ export function ReminderSheet({
   const { t } = useTranslation();
   const { noteId } = route.params;
   const { data, isPending } = useReminder(noteId);
-  const [visible, setVisible] = useState(true);
-  const close = () => setVisible(false);
+  // iOS can drop a modal that opens while its own screen is being presented, and the empty screen would block the app.
+  const [presented, setPresented] = useState(Platform.OS !== 'ios');
+  const [closed, setClosed] = useState(false);
+  const close = () => setClosed(true);
+  useLayoutEffect(
+    () => navigation.addListener('transitionEnd', () => setPresented(true)),
+    [navigation],
+  );
   return (
     <Sheet
       title={t('reminders.title')}
-      visible={visible}
+      visible={presented && !closed}
       onClose={close}
       onClosed={() => navigation.goBack()}
     >

@@ -36,8 +36,8 @@ export function RemindersScreen({
 
 function AgendaList(): ReactElement {
   const { t } = useTranslation();
-  const { data: agenda, isError, refetch } = useAgenda();
   const now = useNow();
+  const { data: agenda, isError, refetch } = useAgenda(now);
 
   if (isError) {
     return (
