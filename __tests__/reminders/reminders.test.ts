@@ -283,6 +283,52 @@ describe('a change to the note', () => {
   );
 });
 
+describe('in a notebook with a long past', () => {
+  test('a pass reads no reminder that ended over a week ago', async () => {
+    for (const [title, age] of [
+      ['Old', 8 * DAY],
+      ['Recent', 6 * DAY],
+    ])
+      await addNote(title, { reminder: newReminder(START - age, START) });
+    await remind('Coming', HOUR);
+    const read = jest.spyOn(store.reminders, 'since');
+    await reminders.sync();
+    expect(titles(await read.mock.results[0].value)).toEqual([
+      'Recent',
+      'Coming',
+    ]);
+  });
+
+  test('a notification stays for weeks, and can still be snoozed', async () => {
+    await remind('Tea', HOUR);
+    await wait(30 * DAY);
+    await launch();
+    expect(titles(shown())).toEqual(['Tea']);
+    await alarms.press('snoozed', shown()[0]);
+    expect(times()).toEqual([30 * DAY + 10 * MINUTE]);
+  });
+
+  test('a repeat rings again after weeks in the trash', async () => {
+    const id = await remind('Pills', HOUR, 'daily');
+    await trash(id, true);
+    await reminders.sync();
+    await wait(20 * DAY);
+    await trash(id, false);
+    await reminders.sync();
+    expect(times()[0]).toBe(20 * DAY + HOUR);
+  });
+
+  test('typing in the body starts no pass', async () => {
+    const id = await remind('Tea', HOUR);
+    const listed = jest.spyOn(alarms, 'pending');
+    const before = await store.notes.get(id);
+    const body = { type: 'text', text: 'more' };
+    await store.notes.save({ id, before, after: { ...before, body } });
+    await store.notes.get(id);
+    expect(listed).not.toHaveBeenCalled();
+  });
+});
+
 describe('repairs', () => {
   test.each([
     ['a launch', launch],
@@ -340,7 +386,7 @@ describe('repairs', () => {
   test('an unreadable database cancels nothing', async () => {
     await remind('Tea', HOUR);
     jest
-      .spyOn(store.reminders, 'all')
+      .spyOn(store.reminders, 'since')
       .mockRejectedValue(new Error('malformed'));
     await expect(launch()).rejects.toThrow('malformed');
     expect(times()).toEqual([HOUR]);
@@ -478,7 +524,7 @@ test('any run of edits, deletes, clock moves and lost alarms ends with the right
       fc.array(step, { minLength: 5, maxLength: 30 }),
       async steps => {
         await store.notes.remove(
-          (await store.reminders.all()).map(({ id }) => id),
+          (await store.reminders.since(0)).map(({ id }) => id),
         );
         const notes = [];
         for (const next of steps) await play(notes, next);

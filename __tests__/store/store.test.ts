@@ -313,7 +313,7 @@ test('a write announces what it touched, and only once it is stored', async () =
   expect(await topicsOf(save(note, { title: 'a' }))).toBe('notes');
   expect(await topicsOf(remind())).toBe('notes reminders');
   expect(await topicsOf(remind())).toBe('');
-  expect(await store.reminders.all()).toMatchObject([
+  expect(await store.reminders.since(0)).toMatchObject([
     { id: note.id, title: 'a' },
   ]);
   expect(await topicsOf(save(note, { title: 'b' }))).toBe('notes reminders');

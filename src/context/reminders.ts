@@ -4,6 +4,7 @@ import type { Reminder } from '../model/reminder';
 import type { AlarmAccess } from '../ports/alarms';
 import type { SettingsPage } from '../ports/systemSettings';
 import { agendaOf, type Agenda } from '../reminders/agenda';
+import { RECENT_MS } from '../reminders/times';
 import { useFeedback } from './feedback';
 import { useNotebook } from './notebook';
 
@@ -18,10 +19,10 @@ export function useReminder(noteId: string): UseQueryResult<Reminder | null> {
 }
 
 export function useAgenda(now: number): UseQueryResult<Agenda> {
-  const { store } = useNotebook();
+  const { store, services } = useNotebook();
   return useQuery({
     queryKey: ['reminders', 'agenda'],
-    queryFn: () => store.reminders.all(),
+    queryFn: () => store.reminders.since(services.clock.now() - RECENT_MS),
     select: notes => agendaOf(notes, now),
     gcTime: 0,
   });

@@ -1,8 +1,6 @@
 import type { NoteHead } from '../model/note';
 import { nextRing } from '../model/reminder';
-import { DAY_MS } from './times';
-
-const RECENT_MS = 7 * DAY_MS;
+import { RECENT_MS } from './times';
 
 export interface AgendaEntry {
   readonly note: NoteHead;

@@ -7,10 +7,10 @@ import type { Alarm, AlarmLabels, Alarms } from '../ports/alarms';
 import type { Clock } from '../ports/clock';
 import type { NoteStore } from '../store/NoteStore';
 import { planAlarms, type Source } from './plan';
-import { SNOOZE_MINUTES } from './times';
+import { RECENT_MS, SNOOZE_MINUTES } from './times';
 
 export interface ReminderNeeds {
-  readonly store: Pick<NoteStore, 'reminders' | 'memo' | 'subscribe'>;
+  readonly store: Pick<NoteStore, 'notes' | 'reminders' | 'memo' | 'subscribe'>;
   readonly alarms: Alarms;
   readonly clock: Clock;
   readonly i18n: i18n;
@@ -34,16 +34,18 @@ export async function reconcile(
   { store, alarms, clock, i18n, hideTitles }: ReminderNeeds,
   rearm: boolean,
 ): Promise<{ planned: Alarm[]; refused: Alarm[] }> {
-  const notes = await readWithOwnIds(store);
-  const hideAll = await hideTitles();
   const [pending, shown] = await Promise.all([
     alarms.pending(),
     alarms.shown(),
   ]);
+  // A notification can wait in the shade for longer than its reminder counts as recent.
+  const showing = await store.notes.heads(shown.map(alarm => alarm.noteId));
+  const notes = await readWithOwnIds(store, clock.now() - RECENT_MS);
+  const hideAll = await hideTitles();
 
   const untitled = i18n.t('reminders.notification.hidden');
   const sources = new Map<string, Source>();
-  for (const note of notes) {
+  for (const note of [...showing, ...notes]) {
     if (!note.reminder || note.trashedAt) continue;
     const title =
       hideAll || note.locked ? untitled : displayTitle(i18n.t, note);
@@ -95,8 +97,9 @@ function isSame(a: Alarm, b: Alarm): boolean {
 /** A copy of a note can arrive with the original's notification id, and would replace its alarm. */
 async function readWithOwnIds(
   store: ReminderNeeds['store'],
+  since: number,
 ): Promise<NoteHead[]> {
-  const notes = await store.reminders.all();
+  const notes = await store.reminders.since(since);
   const owners = new Map(
     notes.map(note => [note.reminder?.notificationId, note]),
   );
@@ -111,7 +114,7 @@ async function readWithOwnIds(
         ),
       ),
   );
-  return store.reminders.all();
+  return store.reminders.since(since);
 }
 
 async function storeStates(

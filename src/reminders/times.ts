@@ -4,6 +4,8 @@ import type { Frequency } from '../model/repeat';
 export const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+/** A reminder that ended longer ago is neither listed nor reconciled. */
+export const RECENT_MS = 7 * DAY_MS;
 export const SNOOZE_MINUTES = 10;
 
 const MORNING_HOUR = 9;

@@ -92,8 +92,8 @@ export interface Categories {
 }
 
 export interface Reminders {
-  /** Every note that has a reminder, on any shelf. */
-  all(): Promise<NoteHead[]>;
+  /** The notes, on any shelf, whose reminder is scheduled, repeats or has a ring later than `time`. */
+  since(time: number): Promise<NoteHead[]>;
   /** Reads and writes in one turn. False when the note is gone. */
   change(
     id: string,
@@ -141,8 +141,9 @@ export interface Upkeep {
 }
 
 /**
- * What a committed write touched. `reminders` covers any change to the head of
- * a note that has one, `clips` a newly discarded file, and `scrub` a scrub that is now owed.
+ * What a committed write touched. `reminders` covers any change to a note that
+ * has one, except an edit of its body alone. `clips` is a newly discarded file,
+ * and `scrub` a scrub that is now owed.
  */
 export type Topic =
   | 'notes'

@@ -1,12 +1,17 @@
 import type { Connection } from './Connection';
 import type { Reminders } from './NoteStore';
-import { fromJson, readHeads, readRow, toJson } from './rows';
+import { fromJson, isoOf, readHeads, readRow, toJson } from './rows';
+import { REMINDER_END } from './schema';
 import { updateNotes } from './statements';
 
 export function createReminders(connection: Connection): Reminders {
   return {
-    async all() {
-      const found = await readHeads(connection, 'reminder IS NOT NULL');
+    async since(time) {
+      const found = await readHeads(
+        connection,
+        `reminder IS NOT NULL AND ${REMINDER_END} > ?`,
+        isoOf(time),
+      );
       return found.map(({ head }) => head);
     },
 

@@ -51,6 +51,7 @@ export function createSave(
           clip_file: clipFileOf(after.body),
         }),
       };
+      const relabelled = renamed || saved.type !== row.type;
       await turn.commit(
         [
           ...(keepPrevious ? keepVersion(row, before, now) : []),
@@ -58,7 +59,9 @@ export function createSave(
           ...changes,
           ...ledgerChanges(row.clip_file, saved.clip_file),
         ],
-        topicsOf([row], saved.clip_file),
+        topicsOf([row], saved.clip_file).filter(
+          topic => relabelled || topic !== 'reminders',
+        ),
       );
       last = { revision: connection.revision, row: saved };
     });

@@ -1,6 +1,10 @@
 /** Every table that hangs on a note goes with it. */
 const NOTE = 'REFERENCES notes ON DELETE CASCADE';
 
+/** When a reminder last rang, or a text above every date while it may ring again. A query must repeat it to use its index. */
+export const REMINDER_END = `iif(reminder ->> 'state' = 'scheduled' OR reminder ->> 'repeat' IS NOT NULL,
+  'never', max(reminder ->> 'at', ifnull(reminder ->> 'snoozedUntil', '')))`;
+
 /** One list of statements for each version of the database. A released entry never changes. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
   [
@@ -37,7 +41,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'CREATE INDEX filed_by_modified ON notes (category_id, shelf, pinned, updated_at)',
     'CREATE INDEX filed_by_created ON notes (category_id, shelf, pinned, created_at)',
     'CREATE INDEX filed_by_title ON notes (category_id, shelf, unpinned, title_key)',
-    'CREATE INDEX with_reminder ON notes (k) WHERE reminder IS NOT NULL',
+    `CREATE INDEX with_reminder ON notes (${REMINDER_END}) WHERE reminder IS NOT NULL`,
     'CREATE INDEX with_clip ON notes (clip_file) WHERE clip_file IS NOT NULL',
     'CREATE INDEX unsettled ON notes (k) WHERE stale',
 
