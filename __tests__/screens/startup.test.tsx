@@ -3,6 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { addNotes, launchApp, settle } from '../../test/app';
 import { createPhone } from '../../test/phone';
+import { finishPresenting } from '../../test/stack';
 
 const press = async name => {
   await fireEvent.press(screen.getByRole('button', { name }));
@@ -75,6 +76,7 @@ test('a crash keeps what was typed and leads back to the notes', async () => {
     'Platform 4',
   );
   await press('Reminder');
+  await finishPresenting();
 
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
   await press('Back to my notes');
