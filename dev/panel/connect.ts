@@ -1,5 +1,6 @@
 import { openNotebook } from '../../src/notebook/open';
 import type { Services } from '../../src/ports/services';
+import { fillForTiming } from '../notebook/timed';
 import { moveClockForward } from '../standins/clock';
 import { sections } from './sections';
 import type { PanelSection, SectionView } from './types';
@@ -43,5 +44,6 @@ export async function connectPanel(services: Services): Promise<void> {
     },
     now: () => services.clock.now(),
     moveClockForward,
+    fill: notes => fillForTiming(services, notes),
   };
 }

@@ -35,6 +35,8 @@ export interface PhoneRemote {
   turn(label: string, on: boolean): void;
   now(): number;
   moveClockForward(ms: number): void;
+  /** Generates the notebook that the screens are timed on. */
+  fill(notes: number): Promise<void>;
 }
 
 declare global {
