@@ -479,7 +479,7 @@ describe('refusals', () => {
       enexNote('Deep', '<b>'.repeat(100_000)),
       enexNote('Sound', 'b'),
     ]);
-    expect(await read({ 'all.enex': all })).toMatchObject({
+    expect(await read({ 'three.enex': all })).toMatchObject({
       gist: [['text', 'Sound', 'b']],
       said: ['damaged: Broken', 'damaged: Deep'],
     });

@@ -111,6 +111,21 @@ test('a second import adds nothing, even after edits, but takes a file that has 
   await see('Nothing new to import');
 });
 
+test('a note that was locked since does not come back in plain', async () => {
+  const { choose, stored, lock } = await openImport();
+  await choose({ 'Door.txt': '1234' });
+  await accept('1 note');
+  const [{ id }] = await stored();
+  await settle(async () => {
+    await (await lock.prepare('a long passphrase')).turnOn();
+    await lock.setLocked([id], true);
+    await lock.close();
+  });
+  await choose({ 'Door.txt': '1234' });
+  await see('You already have this note.');
+  expect(await stored()).toMatchObject([{ id, locked: true }]);
+});
+
 test('finding nothing is not called success', async () => {
   const { choose, expectTidy } = await openImport();
   await choose({});
@@ -235,6 +250,8 @@ test('our own backup is restored, whatever its name', async () => {
   await tap('Cancel');
 
   await choose({ 'notes.txt': backup });
+  await see('Restore this backup?');
+  await tap('Restore');
   await see('OK');
   await tap('OK');
   await see('Kept');

@@ -33,7 +33,7 @@ const COLORS = CATEGORY_COLORS.map(({ hex }) => hex);
 /** An import holds up backups and the lock, so one that is no longer `shown` is cancelled. */
 export function useImport(shown: boolean): Importing {
   const { t } = useTranslation();
-  const { services, importer } = useNotebook();
+  const { services, importer, lock } = useNotebook();
   const { restore } = useBackup();
   const [step, setStep] = useState(START);
   const stopperRef = useRef<AbortController>(null);
@@ -50,7 +50,7 @@ export function useImport(shown: boolean): Importing {
   }, [services, working]);
 
   async function run(signal: AbortSignal): Promise<Outcome | ImportStep> {
-    const picked = await services.filePicker.pick();
+    const picked = await lock.errand(() => services.filePicker.pick());
     if (picked.length === 0) return step;
     setStep({ kind: 'reading' });
     return importer({

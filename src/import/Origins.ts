@@ -35,7 +35,10 @@ export class Origins {
 
     const earlier = this.stored.get(id);
     if (!earlier) return id;
-    const cameAs = updatedAt ?? Date.parse(earlier.createdAt);
+    const cameAs =
+      updatedAt === undefined
+        ? Date.parse(earlier.createdAt)
+        : updatedAt - note.part;
     const edited = Date.parse(earlier.updatedAt) !== cameAs;
     // An untouched note is left to the staging, which compares it word for word.
     return earlier.locked || (edited && !earlier.trashedAt) ? null : newId();

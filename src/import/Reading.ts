@@ -26,6 +26,8 @@ export interface ReadNote extends Pick<FoundNote, 'createdAt' | 'updatedAt'> {
   readonly name: string;
   readonly title: string;
   readonly body: FittedBody | ({ readonly type: 'audio' } & Recording);
+  /** From 0. Each part is dated this many milliseconds back, so that the list shows them in order. */
+  readonly part: number;
   readonly category: string | null;
   readonly reminder: Reminder | null;
   readonly pinned: boolean;
@@ -79,16 +81,25 @@ export class Reading {
   ): Promise<void> {
     checkNoteCount(this.records + records.length);
     for (const [index, record] of records.entries()) {
-      await this.addOne(`${file} #${index + 1}`, () => noteOf(record));
-      this.workshop.pace.reach((index + 1) / records.length);
+      await this.addOne(
+        `${file} #${index + 1}`,
+        () => noteOf(record),
+        1 / records.length,
+      );
     }
   }
 
-  async addOne(name: string, make: () => Maybe<FoundNote>): Promise<void> {
+  /** `share` is how much of the current task this note makes up. */
+  async addOne(
+    name: string,
+    make: () => Maybe<FoundNote>,
+    share = 0,
+  ): Promise<void> {
     checkNoteCount(++this.records);
-    await this.workshop.pace.rest();
-    const note = await this.attempt(name, make);
-    if (note) await this.add(note);
+    await this.workshop.pace.part(share, async () => {
+      const note = await this.attempt(name, make);
+      if (note) await this.add(note);
+    });
   }
 
   private async add(found: FoundNote): Promise<void> {
@@ -113,6 +124,7 @@ export class Reading {
     if (written.length === 0 && !found.attachments?.length) keys.add('empty');
     for (const key of keys) this.remark(name, { key });
 
+    const { pace } = this.workshop;
     let reminder = first;
     for (const parts of [written, clips]) {
       for (const [index, body] of parts.entries()) {
@@ -121,6 +133,7 @@ export class Reading {
           name,
           title: partTitle(title, index, parts.length),
           body,
+          part: index,
           category,
           reminder,
           createdAt: found.createdAt ?? found.updatedAt,
@@ -130,6 +143,8 @@ export class Reading {
           trashed: found.trashed ?? false,
         });
         reminder = null;
+        pace.reach((index + 1) / parts.length);
+        await pace.rest();
       }
     }
   }

@@ -75,7 +75,6 @@ async function readBundle(
   reading: Reading,
   origin: 'picked' | 'archived',
 ): Promise<void> {
-  const { pace, untitled } = reading.workshop;
   const clutter = new Set<RegExp>();
   const faults = new Map<Entry, Reason>();
   const wanted = (entry: Entry) =>
@@ -96,13 +95,12 @@ async function readBundle(
   const rest = bundle.entries.filter(wanted);
   checkNoteCount(rest.filter(({ name }) => isTextName(name)).length);
   for (const entry of rest) {
-    await pace.part(bundle.shareOf(entry), () =>
-      reading.addOne(entry.name, () => {
-        const fault = faults.get(entry);
-        if (fault) throw new Refused(fault);
-        return looseNote(entry, origin, untitled);
-      }),
-    );
+    const note = () => {
+      const fault = faults.get(entry);
+      if (fault) throw new Refused(fault);
+      return looseNote(entry, origin, reading.workshop.untitled);
+    };
+    await reading.addOne(entry.name, note, bundle.shareOf(entry));
   }
 }
 

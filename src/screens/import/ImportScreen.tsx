@@ -19,7 +19,10 @@ export function ImportScreen({
   const { step, choose, cancel } = useImport(useIsFocused());
 
   const showNotes = () =>
-    navigation.popTo('Tabs', { screen: 'Notes', params: { categoryId: null } });
+    navigation.popTo('Tabs', {
+      screen: 'Notes',
+      params: { categoryId: undefined },
+    });
   const pick = () => void choose().then(restored => restored && showNotes());
   const again = { label: t('importing.chooseOthers'), onPress: pick };
   const stop = { label: t('common.cancel'), onPress: cancel };
