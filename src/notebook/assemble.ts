@@ -78,6 +78,7 @@ export async function assembleNotebook(services: Services): Promise<Notebook> {
     drafts,
     vault,
     gate,
+    onErrand: () => lock.onErrand(),
     t: i18n.t,
   });
   const lock: Lock = await loadLock({
