@@ -6,6 +6,7 @@ export type Notice =
       readonly kind: 'stopped';
       readonly reason: StopReason;
       readonly categoryId: string | null;
+      readonly locked: boolean;
     }
   | { readonly kind: 'recovered'; readonly noteIds: readonly string[] }
   /** The recorder gave no playable file. */

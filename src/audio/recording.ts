@@ -153,8 +153,8 @@ export class Recording {
     try {
       await take.end();
       if (reason && !draft.isClosed) {
-        const { categoryId } = draft.state.getState();
-        notices.post({ kind: 'stopped', reason, categoryId });
+        const { categoryId, locked } = draft.state.getState();
+        notices.post({ kind: 'stopped', reason, categoryId, locked });
       }
     } catch {
       // If this fails too, the take stays in the ledger for the next launch.

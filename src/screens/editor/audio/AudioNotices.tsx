@@ -4,21 +4,37 @@ import type { Notice, StopReason } from '../../../audio/notices';
 import { LIMIT_MINUTES } from '../../../audio/recording';
 import type { AudioDraft } from '../../../audio/take';
 import { useFeedback } from '../../../context/feedback';
+import { useRequireLock } from '../../../context/lock';
 import { useNotebook } from '../../../context/notebook';
 import { useFormat } from '../../../i18n/format';
+import { emptyBody, newNote } from '../../../model/content';
+import { newId } from '../../../model/id';
 import { useOpenEditor } from '../../../navigation/useOpenEditor';
 
 /** Says why a recording stopped and what became of an unfinished one, whichever screen is showing. */
 export function AudioNotices(): null {
   const { t } = useTranslation();
   const minutes = useFormat().number(LIMIT_MINUTES);
-  const { toast, confirm } = useFeedback();
-  const { audio, drafts } = useNotebook();
+  const { attempt, toast, confirm } = useFeedback();
+  const { audio, drafts, services, store } = useNotebook();
+  const requireLock = useRequireLock();
   const openEditor = useOpenEditor();
 
-  function recordMore(categoryId: string | null) {
+  async function recordMore(categoryId: string | null, locked: boolean) {
     const create = { type: 'audio', categoryId } as const;
-    const draft = drafts.create(create) as AudioDraft;
+    const id = newId();
+    if (locked) {
+      if (!(await requireLock())) return;
+      const blank = {
+        id,
+        title: '',
+        body: emptyBody('audio'),
+        categoryId,
+        locked,
+      };
+      await store.notes.add([newNote(blank, services.clock.now())]);
+    }
+    const draft = (await drafts.open(id, create)) as AudioDraft;
     void audio.recording.start(draft).then(() => draft.release());
     openEditor({ noteId: draft.id, create });
   }
@@ -53,7 +69,11 @@ export function AudioNotices(): null {
   const announce = useEffectEvent((notice: Notice) => {
     switch (notice.kind) {
       case 'stopped':
-        return explainStop(notice.reason, () => recordMore(notice.categoryId));
+        return explainStop(
+          notice.reason,
+          () =>
+            void attempt(() => recordMore(notice.categoryId, notice.locked)),
+        );
       case 'recovered':
         return offerRecovered(notice.noteIds);
       case 'failed':
