@@ -1,6 +1,7 @@
 import {
   androidFileFaults,
   backupFaults,
+  dependencyFaults,
   permissionFaults,
 } from '../../scripts/check-phone/android';
 import { bundleFaults } from '../../scripts/check-phone/bundle';
@@ -25,6 +26,7 @@ function faultsOf(files, linked = libraries) {
       ...permissionFaults(files, linked, ANDROID_PERMISSIONS),
       ...backupFaults(files),
       ...androidFileFaults(files),
+      ...dependencyFaults(files),
       ...iosPrivacyFaults(files),
       ...iosFileFaults(files),
     ]),
@@ -98,6 +100,18 @@ describe('the native projects', () => {
     [
       'names .audio.AudioSessionPackage',
       without(`${KOTLIN}/audio/AudioSessionPackage.kt`),
+    ],
+    [
+      'MainActivity.kt imports androidx.core.splashscreen,',
+      edited('android/app/build.gradle', /.*core-splashscreen/, '// $&'),
+    ],
+    [
+      'MainActivity.kt imports androidx.biometric,',
+      edited(
+        `${KOTLIN}/MainActivity.kt`,
+        /^import/m,
+        'import androidx.biometric.BiometricPrompt\n$&',
+      ),
     ],
     [
       'must not set NSCameraUsageDescription',

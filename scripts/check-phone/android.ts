@@ -10,6 +10,12 @@ const MANIFEST = `${MAIN}/AndroidManifest.xml`;
 const RELEASE_MANIFEST = 'android/app/src/release/AndroidManifest.xml';
 const BACKUP_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 
+/** The Gradle dependency behind each AndroidX package that the Kotlin may import. */
+const ANDROIDX: Partial<Record<string, string>> = {
+  'androidx.core.splashscreen': 'androidx.core:core-splashscreen',
+  'androidx.core.view': 'com.facebook.react:react-android',
+};
+
 function permissionsIn(
   manifest?: string,
 ): { name: string; removed: boolean }[] {
@@ -92,6 +98,18 @@ export function androidFileFaults(project: Project): string[] {
     namedIn(text)
       .filter(name => !defined.has(name))
       .map(name => `${path} names ${name}, which is missing`),
+  );
+}
+
+export function dependencyFaults(project: Project): string[] {
+  const declared = captures(
+    project.get('android/app/build.gradle') ?? '',
+    /^\s*implementation\("([^:"]+:[^:"]+)/gm,
+  );
+  return [...project].flatMap(([path, text]) =>
+    captures(text, /^import (androidx(?:\.[a-z]\w*)+)\./gm)
+      .filter(name => !declared.includes(ANDROIDX[name] ?? ''))
+      .map(name => `${path} imports ${name}, from no known dependency`),
   );
 }
 

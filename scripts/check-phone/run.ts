@@ -2,7 +2,12 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { ANDROID_PERMISSIONS } from '../../src/model/permissions';
-import { androidFileFaults, backupFaults, permissionFaults } from './android';
+import {
+  androidFileFaults,
+  backupFaults,
+  dependencyFaults,
+  permissionFaults,
+} from './android';
 import { bundleFaults, megabytes } from './bundle';
 import { iosFileFaults, iosPrivacyFaults } from './ios';
 import { readProject } from './project';
@@ -22,6 +27,7 @@ report(
 );
 report('Android backups', backupFaults(project));
 report('Android files and resources', androidFileFaults(project));
+report('Android dependencies', dependencyFaults(project));
 report('iOS permissions and privacy manifest', iosPrivacyFaults(project));
 report('iOS files and assets', iosFileFaults(project));
 
