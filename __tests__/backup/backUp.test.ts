@@ -191,6 +191,15 @@ test('a recording that is gone is named, and the rest is backed up', async () =>
   ]);
 });
 
+test('a note that a restore would refuse is named, and the rest is backed up', async () => {
+  const old = await openRig();
+  await old.add('Damaged', text('a'.repeat(LIMITS.text + 1)));
+  await old.add('Groceries');
+  const { bytes, leftOut } = await old.backUp();
+  expect(leftOut).toMatchObject([{ note: { title: 'Damaged' }, part: 'note' }]);
+  expect(await (await openRig()).restore(bytes)).toMatchObject({ added: 1 });
+});
+
 describe.each([PASSPHRASE, null])(
   'with the passphrase %p, the last good backup stands after',
   passphrase => {

@@ -1,4 +1,5 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
+import * as v from 'valibot';
 import type { ClipStream } from '../audio/vault';
 import { sourceOf, type ByteSink } from '../model/bytes';
 import type { Category } from '../model/category';
@@ -8,7 +9,7 @@ import type { Crypto } from '../ports/crypto';
 import { digesting } from './digest';
 import { ENTRIES, FORMAT, PAGE_LENGTH, ROOT, VERSION } from './format';
 import { Manifest } from './Manifest';
-import type { Summary } from './schemas';
+import { noteSchema, type Summary } from './schemas';
 import { endTar, writeTarFile, type TarFile } from './tar/write';
 
 export class ArchiveWriter {
@@ -34,24 +35,29 @@ export class ArchiveWriter {
     await this.text(ENTRIES.categories, JSON.stringify(categories, null, 2));
   }
 
-  /** An audio note that comes without a recording is written as having none. */
+  /** False for a note that a restore would refuse. An audio note without a `recording` is written as having none. */
   async note(
     head: NoteHead,
-    body: Body,
+    stored: Body,
     recording: ClipStream | null,
-  ): Promise<void> {
-    if (body.type === 'audio') {
-      const file = `${head.id}.${recording?.extension}`;
-      const clip = recording && body.clip && { ...body.clip, file };
-      if (clip)
-        this.recordings.push({ ...recording, name: ENTRIES.recording(file) });
-      body = { ...body, clip };
+  ): Promise<boolean> {
+    const file = `${head.id}.${recording?.extension}`;
+    const body =
+      stored.type === 'audio'
+        ? { ...stored, clip: recording && { ...stored.clip, file } }
+        : stored;
+    const { success, output } = v.safeParse(noteSchema, { ...head, body });
+    if (!success) return false;
+
+    if (recording) {
+      this.recordings.push({ ...recording, name: ENTRIES.recording(file) });
     }
-    const line = JSON.stringify({ ...head, type: undefined, body });
+    const line = JSON.stringify(output);
     this.lines.push(line);
     // A recording counts too, since an opened one holds memory while it waits for the page to end.
     this.length += line.length + (recording?.size ?? 0);
     if (this.length >= PAGE_LENGTH) await this.endPage();
+    return true;
   }
 
   async end(): Promise<void> {

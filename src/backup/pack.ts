@@ -64,9 +64,9 @@ export async function pack(
   for await (const { head: note, body } of snapshot.notes()) {
     const file = body && clipFileOf(body);
     const recording = file ? await recordingOf(note, file) : null;
-    if (file && !recording) leftOut.push({ note, part: 'recording' });
-    if (body) await writer.note(note, body, recording);
-    else leftOut.push({ note, part: 'note' });
+    const written = body && (await writer.note(note, body, recording));
+    if (!written) leftOut.push({ note, part: 'note' });
+    else if (file && !recording) leftOut.push({ note, part: 'recording' });
     advance(NOTE_WEIGHT);
   }
   await writer.end();

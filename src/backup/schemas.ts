@@ -89,23 +89,21 @@ const body: v.GenericSchema<Body> = v.variant('type', [
 ]);
 
 /** A note as a page holds it. Its clip's `file` names an entry of the archive. */
-export type NoteRecord = Omit<Note, 'type'>;
+export const noteSchema: v.GenericSchema<Omit<Note, 'type'>> = v.object({
+  id,
+  title: text(LIMITS.title),
+  categoryId: v.nullable(id),
+  createdAt: moment,
+  updatedAt: moment,
+  reminder: v.nullable(reminderSchema),
+  pinned: v.boolean(),
+  archived: v.boolean(),
+  trashedAt: v.nullable(moment),
+  locked: v.boolean(),
+  body,
+});
 
-export const pageSchema: v.GenericSchema<NoteRecord[]> = v.array(
-  v.object({
-    id,
-    title: text(LIMITS.title),
-    categoryId: v.nullable(id),
-    createdAt: moment,
-    updatedAt: moment,
-    reminder: v.nullable(reminderSchema),
-    pinned: v.boolean(),
-    archived: v.boolean(),
-    trashedAt: v.nullable(moment),
-    locked: v.boolean(),
-    body,
-  }),
-);
+export const pageSchema = v.array(noteSchema);
 
 export const categoriesSchema: v.GenericSchema<Category[]> = v.pipe(
   v.array(

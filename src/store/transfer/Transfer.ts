@@ -8,7 +8,7 @@ export interface Snapshot {
   categories(): Promise<Category[]>;
   settings(): Promise<Settings>;
   clipFiles(): Promise<string[]>;
-  /** Oldest first. A body is null when its seal is broken. Throws `LockClosed`. */
+  /** Oldest first. A body is null when it is damaged. Throws `LockClosed`. */
   notes(): AsyncGenerator<{ head: NoteHead; body: Body | null }, void>;
   close(): Promise<void>;
 }

@@ -40,7 +40,8 @@ export async function takeSnapshot(
 
 function bodyUnlessBroken(bodies: Bodies, copy: Connection, row: NoteRow) {
   return bodies.read(copy, row).catch((error: unknown) => {
-    if (error instanceof SealBroken) return null;
+    if (error instanceof SealBroken || error instanceof SyntaxError)
+      return null;
     throw error;
   });
 }
