@@ -88,10 +88,8 @@ function reportOf(t: TFunction, result: BackupResult): Report {
   return {
     title: t('backup.making.done'),
     paragraphs: [
-      t('backup.making.summary', {
-        count: result.notes,
-        file: result.fileName,
-      }),
+      t('backup.making.summary', { count: result.notes }),
+      result.fileName,
       ...(result.lacksEdits ? [t('backup.making.lacksEdits')] : []),
     ],
     advice: t('backup.making.advice'),

@@ -26,10 +26,9 @@ export default {
     cancelled: 'Backup cancelled',
     failed: "Couldn't back up",
     done: 'Backup saved',
-    summary_one:
-      '{{count, number}} note is in {{file}}, and the file has been checked.',
+    summary_one: '{{count, number}} note was saved and checked, in this file:',
     summary_other:
-      '{{count, number}} notes are in {{file}}, and the file has been checked.',
+      '{{count, number}} notes were saved and checked, in this file:',
     advice:
       'Now copy it off this phone, to a computer or a USB drive. A backup that stays here is lost with the phone.',
     lacksEdits: "An edit that couldn't be saved is not in it.",

@@ -55,6 +55,7 @@ export function BackupHint(): ReactElement | null {
 
 const useStyles = themedSheet(colors => ({
   hint: {
+    marginHorizontal: spacing.md,
     marginBottom: spacing.sm,
     padding: spacing.xs,
     borderRadius: radii.card,
