@@ -17,10 +17,14 @@ export class Absence {
     private readonly onTooLong: () => void,
   ) {}
 
+  get onErrand(): boolean {
+    return this.errands > 0;
+  }
+
   begin(): void {
     if (this.left) return;
     const { clock } = this;
-    const allowedMs = this.errands > 0 ? ALLOWED_ON_ERRAND_MS : ALLOWED_MS;
+    const allowedMs = this.onErrand ? ALLOWED_ON_ERRAND_MS : ALLOWED_MS;
     this.left = { at: clock.now(), uptime: clock.uptime(), allowedMs };
     this.cancelTimer = clock.after(allowedMs, this.onTooLong);
   }

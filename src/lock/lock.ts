@@ -52,6 +52,7 @@ export interface Lock {
   keepKey<T>(task: () => Promise<T>): Promise<T>;
   /** For a picker or a permission dialog, which Android counts as the background. */
   errand<T>(task: () => Promise<T>): Promise<T>;
+  onErrand(): boolean;
   /** Follows the background until the returned function is called, which closes the lock. */
   run(lifecycle: Lifecycle): () => void;
 }
@@ -155,6 +156,7 @@ export async function loadLock(needs: Needs): Promise<Lock> {
       }),
     keepKey: task => latch.keepKey(task),
     errand: task => absence.errand(task),
+    onErrand: () => absence.onErrand,
     run(lifecycle) {
       const unsubscribe = lifecycle.subscribe(presence => {
         const inBackground = presence === 'background';
