@@ -9,6 +9,7 @@ import type { BorrowedClip, ClipVault } from './vault';
 
 const NEXT_SPEED = { 1: 1.5, 1.5: 2, 2: 1 } as const;
 export const SKIP_MS = 10_000;
+const LAST_STRETCH_MS = 2000;
 
 type PlaybackFault = 'missing' | 'unplayable' | 'busy';
 
@@ -42,10 +43,11 @@ export interface PlaybackNeeds {
 }
 
 export function createPlayback(
-  { devices: { player, focus }, files, lifecycle, vault, turn }: PlaybackNeeds,
+  { devices, files, lifecycle, vault, turn }: PlaybackNeeds,
   noteId: string,
   clip: Clip,
 ): Playback {
+  const { player, focus } = devices;
   const state = createStore<PlaybackState>(() => ({
     playing: false,
     positionMs: 0,
@@ -58,6 +60,7 @@ export function createPlayback(
   async function fallSilent() {
     if (!get().playing) return;
     set({ playing: false });
+    devices.keepScreenOn(false);
     await focus.abandon();
   }
 
@@ -88,6 +91,8 @@ export function createPlayback(
     if (get().playing || !(await findFile())) return;
     if (!(await focus.claim('play'))) return set({ fault: 'busy' });
     set({ playing: true });
+    // A screen that timed out would end the playback.
+    devices.keepScreenOn(true);
     if (get().positionMs >= clip.durationMs) set({ positionMs: 0 });
     if (loaded) return player.resume(get());
 
@@ -102,7 +107,9 @@ export function createPlayback(
         void inTurn(async () => {
           if (loaded !== borrowed) return;
           await unload();
-          set({ positionMs: 0 });
+          // iOS also reports the end when headphones are unplugged.
+          const leftMs = clip.durationMs - get().positionMs;
+          if (leftMs < LAST_STRETCH_MS) set({ positionMs: 0 });
         }),
     });
   }
