@@ -76,6 +76,7 @@ async function setUp({ os = 'android', vault = {} } = {}) {
         drafts,
         vault: { ...createPlainVault(files), ...vault },
         gate: new Mutex(),
+        onErrand: () => rig.onErrand,
         t,
       });
       const { recording } = audio;
@@ -210,6 +211,20 @@ describe.each(['android', 'ios'])('recording on %s', os => {
     await rig.settle();
     expect(await rig.clip()).toMatchObject({ durationMs: 4000 });
     expect(rig.notices).toMatchObject([{ kind: 'stopped', reason }]);
+    expectAtRest(rig);
+  });
+
+  test("goes on behind the app's own dialog, until the user leaves from it", async () => {
+    const rig = await setUp({ os });
+    await rig.record(2000);
+    rig.onErrand = true;
+    if (os === 'android') rig.lifecycle.go('background');
+    await rig.settle();
+    rig.phone.pass(3000);
+    rig.phone.leaveDialog();
+    await rig.settle();
+    expect(await rig.clip()).toMatchObject({ durationMs: 5000 });
+    expect(rig.notices).toMatchObject([{ reason: 'background' }]);
     expectAtRest(rig);
   });
 
@@ -538,6 +553,14 @@ describe.each(['android', 'ios'])('playback on %s', os => {
     expect(shown().positionMs).toBe(13_000);
   });
 
+  test('keeps the screen on only while it plays', async () => {
+    const { rig, playback } = await openPlayer();
+    await playback.play();
+    expect(rig.phone.screenKeptOn).toBe(true);
+    await playback.pause();
+    expect(rig.phone.screenKeptOn).toBe(false);
+  });
+
   test('skips no further than either end', async () => {
     const { playback, shown } = await openPlayer();
     await playback.play();
@@ -552,6 +575,7 @@ describe.each(['android', 'ios'])('playback on %s', os => {
   test.each([
     ['a call', ({ rig }) => rig.phone.ring()],
     ['the background', ({ rig }) => rig.lifecycle.go('background')],
+    ['unplugging headphones', ({ rig }) => rig.phone.unplugHeadphones()],
     ['leaving', ({ detach }) => detach()],
   ])('%s stops it where it was, and gives the file back', async (_, cut) => {
     const release = jest.fn();

@@ -23,6 +23,7 @@ interface Needs {
   readonly drafts: Drafts;
   readonly vault: ClipVault;
   readonly gate: Mutex;
+  readonly onErrand: () => boolean;
   readonly t: TFunction;
 }
 
@@ -55,7 +56,7 @@ export function createAudio(needs: Needs): Audio {
       const stops = [
         store.subscribe('clips', () => void sweep()),
         lifecycle.subscribe(presence => void recording.moveTo(presence)),
-        devices.focus.onLost(() => void recording.interrupt()),
+        devices.focus.onLost(cause => void recording.interrupt(cause)),
       ];
       void sweep();
       // Android can give one process a second screen, when a draft may still hold an unsaved take.

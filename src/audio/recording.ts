@@ -1,6 +1,7 @@
 import type { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { clipPath } from '../model/paths';
+import type { FocusLoss } from '../ports/audio';
 import type { Clock } from '../ports/clock';
 import type { PrivateFiles } from '../ports/files';
 import type { Presence } from '../ports/lifecycle';
@@ -46,6 +47,8 @@ interface Needs extends TakeNeeds {
   readonly clock: Clock;
   readonly files: PrivateFiles;
   readonly notices: Notices;
+  /** Whether a system dialog that the app asked for is up. */
+  readonly onErrand: () => boolean;
   /** Shared with the player. */
   readonly turn: Mutex;
   /** Saves what it can of a take that ended badly, and says so. */
@@ -97,8 +100,8 @@ export class Recording {
     if (this.state.getState().elapsedMs >= SHORTEST_MS) await this.cut(null);
   }
 
-  interrupt(): Promise<void> {
-    return this.cut('call');
+  interrupt(cause: FocusLoss): Promise<void> {
+    return this.cut(cause);
   }
 
   async leave(noteId: string): Promise<void> {
@@ -116,8 +119,8 @@ export class Recording {
   async moveTo(presence: Presence): Promise<void> {
     this.presence = presence;
     if (presence === 'background') {
-      // Until the take has begun, this may be only the permission dialog.
-      if (this.take) await this.cut('background');
+      // Whoever leaves from one of our dialogs loses the focus instead.
+      if (this.take && !this.needs.onErrand()) await this.cut('background');
     } else if (this.state.getState().refusal === 'microphone') {
       const { microphone } = this.needs.devices;
       const allowed = await microphone.allowed().catch(() => false);

@@ -39,8 +39,11 @@ export function phoneAudio({
       claim: purpose => session.claim(purpose === 'record'),
       abandon: () => session.abandon(),
       onLost(listener) {
-        const subscription = session.onInterrupted(listener);
-        return () => subscription.remove();
+        const subscriptions = [
+          session.onInterrupted(() => listener('call')),
+          session.onHidden(() => listener('background')),
+        ];
+        return () => subscriptions.forEach(each => each.remove());
       },
     },
     async durationOf(path) {

@@ -45,13 +45,18 @@ export interface Player {
   stop(): Promise<void>;
 }
 
+/**
+ * A `call` may also be an alarm, another app or unplugged headphones. Unlike
+ * the lifecycle's, this `background` is never a mere dialog.
+ */
+export type FocusLoss = 'call' | 'background';
+
 /** The right to use the microphone or the speaker, which pauses other apps' sound. */
 export interface AudioFocus {
   /** False during a call. */
   claim(purpose: 'record' | 'play'): Promise<boolean>;
   abandon(): Promise<void>;
-  /** A call, an alarm or another app has taken it. */
-  onLost(listener: () => void): () => void;
+  onLost(listener: (cause: FocusLoss) => void): () => void;
 }
 
 /** Paths are relative to the private folder. Calls to the recorder and the player must not overlap. */

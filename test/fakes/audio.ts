@@ -5,6 +5,11 @@ import { createFakeSound, ROOT } from './sound';
 export function createFakeAudio({ files, clock, lifecycle }, os = 'android') {
   const sound = createFakeSound(files, os);
   const interruptions = new Set();
+  const hidings = new Set();
+  const emitter = listeners => listener => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  };
   const phone = {
     microphoneAllowed: true,
     requests: 0,
@@ -35,10 +40,8 @@ export function createFakeAudio({ files, clock, lifecycle }, os = 'android') {
     claim: async () => (phone.hasFocus = !phone.onCall),
     abandon: async () => void (phone.hasFocus = false),
     measure: sound.measure,
-    onInterrupted(listener) {
-      interruptions.add(listener);
-      return { remove: () => interruptions.delete(listener) };
-    },
+    onInterrupted: emitter(interruptions),
+    onHidden: emitter(hidings),
   };
 
   const keepAwake = {
@@ -55,6 +58,15 @@ export function createFakeAudio({ files, clock, lifecycle }, os = 'android') {
         sound.tick(decibels);
         clock.advance(sound.state.tickMs);
       }
+    },
+    /** Home, pressed while a system dialog is up. Android has reported the background already. */
+    leaveDialog() {
+      if (os === 'ios') lifecycle.go('background');
+      hidings.forEach(listener => listener());
+    },
+    unplugHeadphones() {
+      if (os === 'ios') sound.interrupt();
+      else interruptions.forEach(listener => listener());
     },
     ring() {
       phone.onCall = true;

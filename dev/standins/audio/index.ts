@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { AudioDevices } from '../../../src/ports/audio';
-import { inBackground } from '../lifecycle';
+import { inBackground, lifecycle } from '../lifecycle';
 import { lastingSwitch, type Switch } from '../switches';
 import { durationOf, player } from './player';
 import { recorder } from './recorder';
@@ -43,7 +43,13 @@ export const audio: AudioDevices = {
   focus: {
     claim: () => Promise.resolve(!incomingCall.getState().on),
     abandon: () => Promise.resolve(),
-    onLost: listener => incomingCall.subscribe(({ on }) => on && listener()),
+    onLost(listener) {
+      const stops = [
+        incomingCall.subscribe(({ on }) => on && listener('call')),
+        lifecycle.subscribe(to => to === 'background' && listener(to)),
+      ];
+      return () => stops.forEach(stop => stop());
+    },
   },
   durationOf,
   keepScreenOn: on => screenKeptOn.setState({ on }),

@@ -8,6 +8,8 @@ export interface Spec extends TurboModule {
   /** Milliseconds, or 0 for a file that does not play. */
   measure(path: string): Promise<number>;
   readonly onInterrupted: CodegenTypes.EventEmitter<void>;
+  /** The app is out of sight, and not merely behind a dialog. */
+  readonly onHidden: CodegenTypes.EventEmitter<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('AudioSession');
