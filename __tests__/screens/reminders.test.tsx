@@ -224,6 +224,18 @@ describe('a tap on a notification', () => {
     expect(screen.queryByText('Repeat')).toBeNull();
   });
 
+  test('takes back a question about the note that it replaces', async () => {
+    const { notes, store } = await launchWith(note('Alpha'), note('Beta', 1));
+    await press(/Alpha/);
+    await press('More options');
+    await press('Delete', 'menuitem');
+    expect(await screen.findByText(/can't be undone/)).toBeOnTheScreen();
+    await tap(await ringAfter(1));
+    expect(await screen.findByDisplayValue('Beta')).toBeOnTheScreen();
+    expect(screen.queryByText(/can't be undone/)).toBeNull();
+    expect((await store.notes.get(notes[0].id)).title).toBe('Alpha');
+  });
+
   test('waits for the screens on a cold start, and is not repeated at the next', async () => {
     await launchWith(note('Alpha', 1), note('Beta', 2));
     const alarm = await ringAfter(2);

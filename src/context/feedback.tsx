@@ -26,6 +26,8 @@ export interface Feedback {
   toast: (message: string, action?: Action) => void;
   /** Resolves once the dialog has left the screen. */
   confirm: (question: Question) => Promise<boolean>;
+  /** Answers no to every open question, for when the screen that asked is replaced. */
+  dropQuestions: () => void;
   /** Never rejects: a failure is shown, and gives false. */
   attempt: (task: () => Promise<unknown>) => Promise<boolean>;
 }
@@ -79,6 +81,11 @@ export function useFeedback(): Feedback {
           ],
         })),
       ),
+    dropQuestions: () => {
+      const { questions } = board.getState();
+      board.setState({ questions: [] });
+      questions.forEach(({ resolve }) => resolve(false));
+    },
     attempt: async task => {
       try {
         await task();

@@ -1,5 +1,6 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use } from 'react';
+import { useFeedback } from '../context/feedback';
 import { newId } from '../model/id';
 import type { StackRoutes } from './types';
 
@@ -11,8 +12,11 @@ type EditorParams = StackRoutes['Editor'];
  */
 export function useOpenEditor(): (editor: EditorParams | null) => void {
   const container = use(NavigationContainerRefContext);
+  const { dropQuestions } = useFeedback();
   if (!container) throw new Error('NavigationContainer is missing');
   return params => {
+    // Left open, "Delete?" would seem to be about the note that now shows.
+    dropQuestions();
     if (!params) {
       container.navigate('Tabs', { screen: 'Notes' }, { pop: true });
       return;
