@@ -11,6 +11,9 @@ import { LINE_BREAK, onOneLine } from '../model/typing';
 import { withPlainBreaks } from './entry';
 import type { FoundNote } from './format';
 
+/** Far beyond any real list. Millions of items would not fit in memory, so such text keeps its marks. */
+const LONGEST_LIST = 2_000_000;
+
 export type FittedBody =
   | { readonly type: 'text'; readonly text: string }
   | { readonly type: 'checklist'; readonly items: readonly Line[] };
@@ -62,6 +65,7 @@ function bodyOf({ body, keepAsText }: FoundNote): FoundNote['body'] {
   const text = withPlainBreaks(cleanText(body));
   const onlyBoxes =
     !keepAsText &&
+    text.length <= LONGEST_LIST &&
     hasBox(text.trimStart()) &&
     text.split(LINE_BREAK).every(line => isBlank(line) || hasBox(line));
   return onlyBoxes ? readLines(text) : text;
