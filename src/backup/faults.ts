@@ -3,7 +3,7 @@ import { AgeUnsupported } from '../encryption/ageHeader';
 import { DataDamaged, DataTruncated } from '../model/bytes';
 import { meansNoRoom } from '../ports/folders';
 import { LockClosed } from '../ports/sealer';
-import { StorageFull } from '../store/errors';
+import { DatabaseDamaged, StorageFull } from '../store/errors';
 import { Cancelled } from './fileStreams';
 
 export class NotABackup extends Error {}
@@ -25,6 +25,7 @@ const FAULTS = [
   [BackupTooNew, 'tooNew'],
   [DataTruncated, 'truncated'],
   [DataDamaged, 'damaged'],
+  [DatabaseDamaged, 'notebookDamaged'],
   [StorageFull, 'full'],
   [MustBeEncrypted, 'mustBeEncrypted'],
   [NotReadBack, 'notReadBack'],

@@ -14,6 +14,7 @@ import { useSteps } from './steps';
 const WORDED = [
   'full',
   'notReadBack',
+  'notebookDamaged',
   'lockClosed',
   'mustBeEncrypted',
 ] as const;

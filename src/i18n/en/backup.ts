@@ -39,6 +39,8 @@ export default {
     },
     faults: {
       full: "There isn't enough space on this phone or in that folder. Free some and try again.",
+      notebookDamaged:
+        'The notebook on this phone is damaged, so a backup would lack some of it. Keep your older backups, and export the notes that still open.',
       notReadBack:
         "The file didn't read back correctly, so it doesn't count as a backup. Try another folder.",
       lockClosed:
