@@ -38,7 +38,7 @@ export type Outcome =
   | { readonly kind: 'restored' }
   | { readonly kind: 'declined' };
 
-/** All or nothing. It rejects with `TooManyNotes`, or with what `faultOf` names. */
+/** All or nothing. It rejects with `Refused` past the limit on notes, or with what `faultOf` names. */
 export type Importer = (request: ImportRequest) => Promise<Outcome>;
 
 interface Needs extends Pick<Services, 'clock' | 'crypto' | 'files' | 'sql'> {

@@ -26,7 +26,7 @@ const LIKE_JSON = /^\s*(\{\s*["}]|\[\s*[{\]])/;
 /** Where an archive gives nothing but these, one line about the archive says it better. */
 const FOREIGN: Reason['key'][] = ['unknown', 'image', 'recording'];
 
-/** Feeds every note in the picked files to `reading`. Throws `TooManyNotes` and `Cancelled`. */
+/** Feeds every note in the picked files to `reading`. Throws `Cancelled`, and `Refused` past the limit on notes. */
 export async function readFiles(
   files: readonly StoredEntry[],
   reading: Reading,

@@ -48,7 +48,7 @@ export class Refused extends Error {
 }
 
 /** Stops the whole import, where any other refusal leaves out one thing. */
-export class TooManyNotes extends Refused {}
+class TooManyNotes extends Refused {}
 
 /** The note came in, though not quite as it was. */
 export function isChange({ reason }: Remark): boolean {

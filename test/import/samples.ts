@@ -135,7 +135,7 @@ const task = (title: string, status: string, weight: string) =>
   `<task><title>${title}</title><taskStatus>${status}</taskStatus><sortWeight>${weight}</sortWeight>
    <taskGroupNoteLevelID>g1</taskGroupNoteLevelID></task>`;
 
-export const joplinId = (number: number) => String(number).padStart(32, 'a');
+const joplinId = (number: number) => String(number).padStart(32, 'a');
 
 export function joplinItem(number: number, top: string, fields: object) {
   const lines = Object.entries({ id: joplinId(number), ...fields }).map(pair =>
