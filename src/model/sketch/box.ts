@@ -11,12 +11,17 @@ export interface Box {
 export function boxAround(points: readonly Point[], margin = 0): Box {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const point of points) {
-    left = Math.min(left, point[0] - margin);
-    right = Math.max(right, point[0] + margin);
-    top = Math.min(top, point[1] - margin);
-    bottom = Math.max(bottom, point[1] + margin);
+    if (point[0] < left) left = point[0];
+    if (point[0] > right) right = point[0];
+    if (point[1] < top) top = point[1];
+    if (point[1] > bottom) bottom = point[1];
   }
-  return { left, top, right, bottom };
+  return {
+    left: left - margin,
+    top: top - margin,
+    right: right + margin,
+    bottom: bottom + margin,
+  };
 }
 
 export function overlap(a: Box, b: Box): boolean {

@@ -36,6 +36,11 @@ export class Coverage {
   }
 
   private holds(centre: Point, radius: number, value: 0 | 1): boolean {
+    const column = Math.floor(centre[0] * this.density);
+    const middle = Math.floor(centre[1] * this.density) * this.columns + column;
+    if (column >= 0 && column < this.columns && this.cells[middle] === value) {
+      return true;
+    }
     return this.someRow(centre, radius, (start, end) => {
       for (let cell = start; cell < end; cell++) {
         if (this.cells[cell] === value) return true;

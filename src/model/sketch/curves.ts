@@ -68,20 +68,25 @@ export function straightCurves(points: readonly Point[]): Curve[] {
   return curves.length > 1 ? curves.slice(1) : curves;
 }
 
-function blossom({ from, control, to }: Curve, a: number, b: number): Point {
-  return control
-    ? between(between(from, control, a), between(control, to, a), b)
-    : between(from, to, a);
-}
-
 export function pointOn(curve: Curve, share: number): Point {
-  return blossom(curve, share, share);
+  const { from, control, to } = curve;
+  if (!control) return between(from, to, share);
+  const a = (1 - share) * (1 - share);
+  const b = 2 * share * (1 - share);
+  const c = share * share;
+  return [
+    a * from[0] + b * control[0] + c * to[0],
+    a * from[1] + b * control[1] + c * to[1],
+  ];
 }
 
 export function partOf(curve: Curve, start: number, end: number): Curve {
+  const { from, control, to } = curve;
   return {
     from: pointOn(curve, start),
-    control: curve.control && blossom(curve, start, end),
+    control:
+      control &&
+      between(between(from, control, start), between(control, to, start), end),
     to: pointOn(curve, end),
   };
 }

@@ -8,7 +8,7 @@ export function simplified(
 ): Point[] {
   const highQuality = true;
   return simplify(
-    points.map(([x, y]) => ({ x, y })),
+    points.map(point => ({ x: point[0], y: point[1] })),
     tolerance,
     highQuality,
   ).map(({ x, y }) => [x, y]);

@@ -55,8 +55,46 @@ function keepWhere(trace: Trace, matters: (tip: Point) => boolean): Trace {
   return { ...trace, curves };
 }
 
-function boundsOf(stroke: Stroke): Box {
-  return boxAround(stroke.points, paintOf(stroke).width / 2);
+function traceOf(stroke: Stroke): Trace {
+  return {
+    ...paintOf(stroke),
+    erase: stroke.erase,
+    curves: smoothCurves(stroke.points),
+  };
+}
+
+function reachOf({ curves, width }: Trace): Box {
+  const points: Point[] = [];
+  for (const { from, control, to } of curves) {
+    points.push(from, control ?? from, to);
+  }
+  return boxAround(points, width / 2 + FRINGE);
+}
+
+/** What shows of each stroke's ink. Null for an eraser, and for ink that is plainly whole. */
+export function remainsOf(
+  body: SketchBody,
+  cellsPerUnit: number,
+): (Trace | null)[] {
+  const erased = new Coverage(body, cellsPerUnit);
+  const rubbed: Box[] = [];
+  return [...body.strokes]
+    .reverse()
+    .map(stroke => {
+      const radius = paintOf(stroke).width / 2;
+      const bounds = boxAround(stroke.points, radius);
+      if (stroke.erase) {
+        stamp(erased, traceOf(stroke));
+        rubbed.push(bounds);
+        return null;
+      }
+      const whole =
+        isOnPage(bounds, body) && !rubbed.some(box => overlap(box, bounds));
+      return whole
+        ? null
+        : keepWhere(traceOf(stroke), tip => erased.anyClear(tip, radius));
+    })
+    .reverse();
 }
 
 /** One trace for each stroke, less the ink that lies off the page or that later erasing wholly hides. */
@@ -64,29 +102,8 @@ export function withoutErasedInk(
   body: SketchBody,
   cellsPerUnit: number,
 ): Trace[] {
-  const erased = new Coverage(body, cellsPerUnit);
-  const rubbed: Box[] = [];
-  return [...body.strokes]
-    .reverse()
-    .map(stroke => {
-      const trace: Trace = {
-        ...paintOf(stroke),
-        erase: stroke.erase,
-        curves: smoothCurves(stroke.points),
-      };
-      const bounds = boundsOf(stroke);
-      if (trace.erase) {
-        stamp(erased, trace);
-        rubbed.push(bounds);
-        return trace;
-      }
-      const whole =
-        isOnPage(bounds, body) && !rubbed.some(box => overlap(box, bounds));
-      return whole
-        ? trace
-        : keepWhere(trace, tip => erased.anyClear(tip, trace.width / 2));
-    })
-    .reverse();
+  const remains = remainsOf(body, cellsPerUnit);
+  return body.strokes.map((stroke, index) => remains[index] ?? traceOf(stroke));
 }
 
 /** An eraser that followed a word spells it too, so its track stays only where it trims remaining ink. */
@@ -95,14 +112,16 @@ export function withoutIdleErasing(
   page: Size,
   cellsPerUnit: number,
 ): readonly Trace[] {
-  if (!traces.some(trace => trace.erase)) return traces;
+  const rubbed = traces.filter(trace => trace.erase).map(reachOf);
+  if (rubbed.length === 0) return traces;
   const inked = new Coverage(page, cellsPerUnit);
   return traces.map(trace => {
     if (trace.erase) {
       const reach = trace.width / 2 + FRINGE;
       return keepWhere(trace, tip => inked.anyMarked(tip, reach));
     }
-    stamp(inked, trace);
+    const bounds = reachOf(trace);
+    if (rubbed.some(box => overlap(box, bounds))) stamp(inked, trace);
     return trace;
   });
 }
