@@ -126,10 +126,19 @@ async function readPages(
 function emptied({ slots, next }: Page): Page {
   return {
     next,
-    slots: slots.map(slot =>
-      slot.page === 0 ? slot : { id: slot.id, page: slot.page },
+    slots: slots.map(({ id, page, note }) =>
+      page === 0 && note
+        ? { id, page, note: withoutWords(note) }
+        : { id, page },
     ),
   };
+}
+
+/** A passed row is not read again, and its note may be locked before it comes back into view. */
+function withoutWords(note: NoteSummary): NoteSummary {
+  const type = note.preview?.type;
+  if (type !== 'text' && type !== 'checklist') return note;
+  return { ...note, preview: { type: 'text', line: '…' } };
 }
 
 /** A note that has moved down out of a passed page keeps only its new place. */
