@@ -15,6 +15,8 @@ import { useNotebook } from './notebook';
 
 /** A run that ends sooner shows no progress, which would only flash. */
 const PROGRESS_DELAY_MS = 300;
+/** Drawing the dialog costs more than exporting a note. */
+const PROGRESS_STEPS = 100;
 
 interface Exporting {
   /** Never rejects. False when it was cancelled or a note failed, so that the user may try again. */
@@ -46,7 +48,10 @@ export function ExportProvider({
     if (!(await requireAccess(ids)) || stopperRef.current) return false;
     stopperRef.current = new AbortController();
     const { signal } = stopperRef.current;
-    const onProgress = (done: number) => setRun({ done, total: ids.length });
+    const stride = Math.ceil(ids.length / PROGRESS_STEPS);
+    const onProgress = (done: number) => {
+      if (done % stride === 0) setRun({ done, total: ids.length });
+    };
 
     const choose = () => lock.errand(() => services.folders.choose());
     const result = await withChosenFolder({ choose }, async folder => {
