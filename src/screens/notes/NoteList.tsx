@@ -42,6 +42,10 @@ export function NoteList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [shown]);
 
+  // Each keystroke of a search redraws every mounted row, so few are mounted until the results are scrolled.
+  const [scrolled, setScrolled] = useState<string>();
+  const typing = Boolean(query.search) && scrolled !== shown;
+
   return (
     <FlatList
       ref={listRef}
@@ -64,10 +68,13 @@ export function NoteList({
         )
       }
       ListHeaderComponent={header}
-      windowSize={5}
+      windowSize={typing ? 2 : 5}
       onEndReached={notes.reachEnd}
       onViewableItemsChanged={onViewable}
-      onScrollBeginDrag={() => Keyboard.dismiss()}
+      onScrollBeginDrag={() => {
+        Keyboard.dismiss();
+        setScrolled(shown);
+      }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={clearOfFloatingButton}
     />
