@@ -132,10 +132,27 @@ describe('lines', () => {
   test('what is written, or converted to text, reads back the same', () => {
     holds(lists, items => {
       expect(readLines(writeLines(items))).toEqual(content(items));
-      expect(content(toChecklist(toText({ items })).items)).toEqual(
-        content(items),
-      );
+      const { text } = toText({ items });
+      // A lone empty row is no content.
+      fc.pre(text !== '');
+      expect(content(toChecklist({ text }).items)).toEqual(content(items));
     });
+  });
+
+  test('text without boxes comes back from a checklist letter for letter', () => {
+    holds(textOf(['a', ' ', '\t', '- ', '* ', '• ', '1. ', '\n']), text => {
+      expect(toText(toChecklist({ text })).text).toBe(text);
+    });
+  });
+
+  test('converting takes only the box from a line', () => {
+    expect(content(toChecklist({ text: '- 5 °C\n\n  - [x] a' }).items)).toEqual(
+      [
+        { text: '- 5 °C', checked: false },
+        { text: '', checked: false },
+        { text: '  a', checked: true },
+      ],
+    );
   });
 
   test('the limits count characters, not code units', () => {
@@ -161,6 +178,7 @@ describe('typing in an item', () => {
     ['[x] ab', '\nab', '[ ] \n[x] ab', 0],
     ['[x] ab', 'a\nb', '[x] a\n[x] b', 0],
     ['[x] ab', 'a1\n2b', '[x] a1\n[ ] 2b', 1],
+    ['[x] - a', '1\n- 2\n- a', '[ ] 1\n[ ] 2\n[x] - a', 0],
     ['[ ] - a', '- a\n- b', '[ ] - a\n[ ] b', 1],
   ])('%j changed to %j', (before, typed, after, caret) => {
     const items = list(before);

@@ -1,5 +1,5 @@
 import { spliced, type Items } from './checklist';
-import { readLine, type Line } from './checklistLines';
+import { readLine, readLines, type Line } from './checklistLines';
 import { isBlank } from './content';
 import { newId } from './id';
 import type { ChecklistItem } from './note';
@@ -58,6 +58,20 @@ export function spreadLines(
   const pastedWithMark =
     item.text === '' && ![first, ''].includes(readLine(first).text);
   if (lines.length === 1 && !pastedWithMark) return null;
+
+  if (
+    !isBlank(item.text) &&
+    lines.at(-1) === item.text &&
+    first !== item.text
+  ) {
+    // Whole lines pasted in front go above the item, which keeps its tick.
+    const above = readLines(lines.slice(0, -1).join('\n')).map(newItem);
+    return {
+      items: spliced(items, items.indexOf(item), 0, above),
+      id: item.id,
+      caret: 0,
+    };
+  }
 
   const { head, tail } = unchangedEnds(item.text, typed);
   const [opening = '', ...rest] = lines.filter(line => !isBlank(line));
