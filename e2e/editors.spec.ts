@@ -206,14 +206,14 @@ for (const type of ['text', 'checklist'] as const) {
     await page.keyboard.type('cafe');
     for (const position of [1, 2, 3, 1]) {
       await expect(shown(page, `${position} of 3`)).toBeVisible();
-      await expect(page.getByTestId('current-match')).toBeInViewport({
+      await expect(page.getByTestId('hit')).toBeInViewport({
         ratio: 1,
       });
       await button(page, 'Next match').click();
     }
     await expectAccessible(page);
 
-    await page.getByTestId('current-match').click();
+    await page.getByTestId('hit').click();
     await page.keyboard.type('s');
     await expect(page.locator('textarea:focus')).toHaveValue(
       type === 'text' ? /three\nCafés\nItem 252/ : 'Cafés',

@@ -2,13 +2,13 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type TextProps } from 'react-native';
 import { useStore } from 'zustand';
+import { MarkedText } from '../../../components/MarkedText';
 import type { ChecklistItem } from '../../../model/note';
 import type { Hit } from '../../../model/search';
 import { unchangedEnds } from '../../../model/typing';
 import { themedSheet } from '../../../theme';
 import { BodyField } from '../frame/BodyField';
 import { MARGIN } from '../frame/measures';
-import { FoundText } from '../tools/FoundText';
 import type { Checklist } from './useChecklist';
 
 /** Android can report Backspace just after the change that it made, when the item is already empty. */
@@ -36,10 +36,11 @@ export function ItemText({
   if (!found)
     return <ItemField checklist={checklist} item={item} style={style} />;
   return (
-    <FoundText
+    <MarkedText
+      variant="note"
       text={item.text}
       hits={found.hits}
-      current={found.current}
+      isFaint={hit => hit !== found.current}
       onPress={() => {
         found.close();
         checklist.cursor.setState({ id: item.id, caret: item.text.length });

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
+import { MarkedText } from '../../../components/MarkedText';
 import type { Draft } from '../../../editing/Draft';
 import type { TextBody } from '../../../model/note';
-import { FoundText } from '../tools/FoundText';
 import type { Find } from '../tools/useFind';
 
 /** One letter can match ten thousand times, and each mark is a span to lay out. */
@@ -47,13 +47,14 @@ export function SearchedText({
           {text.slice(0, current.end)}
         </AppText>
       )}
-      <FoundText
+      <MarkedText
+        variant="note"
         text={text}
         hits={matches.slice(
           Math.max(0, index - MARKS_EACH_SIDE),
           index + MARKS_EACH_SIDE,
         )}
-        current={current}
+        isFaint={hit => hit !== current}
         onPress={onPress}
         style={style}
       />
