@@ -1,10 +1,14 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { CompositeScreenProps } from '@react-navigation/native';
+import {
+  useNavigationState,
+  type CompositeScreenProps,
+} from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { useBackToEnd } from '../../context/backButton';
 import { useCategories } from '../../context/categories';
 import { useArchiveHasHits } from '../../context/notes';
 import { newId } from '../../model/id';
@@ -26,6 +30,12 @@ export function NotesScreen({ navigation, route }: Props): ReactElement {
   const wanted = route.params?.categoryId;
   const categoryId = wanted && categories.find(({ id }) => id === wanted)?.id;
   const archiveHasHits = useArchiveHasHits(search);
+  useBackToEnd(search !== '', () => setSearch(''));
+  // A search that outlived a visit to another tab would hide the notes of a category chosen there.
+  const onTab = useNavigationState(
+    ({ routes, index }) => routes[index]?.key === route.key,
+  );
+  if (!onTab && search !== '') setSearch('');
 
   return (
     <Screen bottomInset={false}>
@@ -54,12 +64,14 @@ export function NotesScreen({ navigation, route }: Props): ReactElement {
         }
         floating={
           <NewNoteMenu
-            onChoose={type =>
+            onChoose={type => {
+              // The new note would seem lost among the hits of an old search.
+              setSearch('');
               navigation.navigate('Editor', {
                 noteId: newId(),
                 create: { type, categoryId },
-              })
-            }
+              });
+            }}
           />
         }
       />

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { hashKey } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { useNotebook } from '../../context/notebook';
+import { useState } from 'react';
+import { useBackToEnd } from '../../context/backButton';
 import type { NoteFilter } from '../../context/noteWindow';
 
 export interface Selection {
@@ -14,7 +14,6 @@ export interface Selection {
 
 /** It ends with the filter and the screen, so that no action reaches a note that the list has hidden. */
 export function useSelection(filter: NoteFilter): Selection {
-  const { backButton } = useNotebook().services;
   const view = hashKey([filter, useIsFocused()]);
   const [chosen, setChosen] = useState<{
     view: string;
@@ -22,11 +21,7 @@ export function useSelection(filter: NoteFilter): Selection {
   } | null>(null);
   if (chosen && chosen.view !== view) setChosen(null);
 
-  const selecting = chosen !== null;
-  useEffect(
-    () => (selecting ? backButton.claim(() => setChosen(null)) : undefined),
-    [backButton, selecting],
-  );
+  useBackToEnd(chosen !== null, () => setChosen(null));
 
   return {
     ids: chosen?.ids ?? null,

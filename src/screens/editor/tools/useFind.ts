@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { useStore } from 'zustand';
-import { useNotebook } from '../../../context/notebook';
+import { useBackToEnd } from '../../../context/backButton';
 import { useSettings } from '../../../context/settings';
 import type { Draft } from '../../../editing/Draft';
 import { displayOrder } from '../../../model/checklist';
@@ -34,10 +33,7 @@ export function useFind(draft: Draft<TextBody | ChecklistBody>): Find {
   const matches = body && sought ? findIn(body, sought, checkedToBottom) : NONE;
   const total = Math.max(matches.length, 1);
 
-  const { backButton } = useNotebook().services;
-  useFocusEffect(() =>
-    isOpen ? backButton.claim(() => setSearch(null)) : undefined,
-  );
+  useBackToEnd(isOpen, () => setSearch(null));
 
   return {
     search,
