@@ -157,6 +157,31 @@ describe('every editor', () => {
     expect((await stored()).body.text).toBe('milk');
   });
 
+  test('leads back to a new note that the disk has no room for', async () => {
+    const { services } = await launchWith();
+    services.sql.full = true;
+    await tap('New note', 'New text note');
+    await type('Note text', 'milk');
+    await tap('Back', /^Untitled text note/);
+    expect(valueOf('Note text')).toBe('milk');
+    await tap('Back');
+    services.sql.full = false;
+    await tap('Retry');
+    expect(screen.queryByText(/Not saved/)).toBeNull();
+    expect(titles()).toEqual(['Untitled text note']);
+  });
+
+  test('that cannot save holds up no action on another note', async () => {
+    const { store } = await launchWith([textNote('Plan'), textNote('Old')]);
+    jest.spyOn(store.notes, 'save').mockRejectedValue(new Error('Damaged'));
+    await pressRow('Plan');
+    await type('Note text', 'milk');
+    await tap('Back');
+    await pressRow('Old', 'longPress');
+    await tap('More options', 'Archive');
+    expect(titles()).toEqual(['Plan']);
+  });
+
   test('files the note under a category without counting it as an edit', async () => {
     const { store, stored } = await open(textNote('Plan'));
     const before = await stored();
@@ -340,6 +365,19 @@ describe('Previous version', () => {
     expect([valueOf('Title'), valueOf('Note text')]).toEqual(['Oops', '']);
   });
 
+  test('swaps with the note on Restore and on its Undo, so that neither is lost', async () => {
+    const { store, ids, pause } = await open(textNote('Plan', 'old'));
+    const previous = async () =>
+      (await store.versions.previous(ids[0])).body.text;
+    await type('Note text', 'new');
+    await tap('More options', 'Previous version', 'Restore');
+    await pause();
+    expect([valueOf('Note text'), await previous()]).toEqual(['old', 'new']);
+    await tap('Undo');
+    await pause();
+    expect([valueOf('Note text'), await previous()]).toEqual(['new', 'old']);
+  });
+
   test('of a checklist can be discarded, which leaves the note alone', async () => {
     await open(checklist('A\nB'));
     await tick('A');
@@ -364,10 +402,10 @@ describe('Find in note', () => {
     ],
   ])('steps through %s, ignoring case and accents', async (_, note, found) => {
     const { services } = await open(note, SINKING);
-    const current = () => wordsIn(screen.getByTestId('current-match'));
+    const current = () => wordsIn(screen.getByTestId('hit'));
     await tap('Find in note');
     await type('Find in note', 'cafe');
-    expect(screen.getAllByTestId('match')).toHaveLength(2);
+    expect(screen.getAllByTestId('faintHit')).toHaveLength(2);
     for (const [index, words] of found.entries()) {
       await sees(`${index + 1} of 3`);
       expect(current()).toBe(words);
@@ -392,9 +430,9 @@ describe('Convert', () => {
     expect(valueOf('Note text')).toBe('milk\n\n- [x] eggs');
     await tap('Redo', 'Back');
     await reopenAfterRestart(app, 'Plan');
-    expect(items()).toEqual(['milk', 'eggs']);
+    expect(items()).toEqual(['milk', '', 'eggs']);
     await tap('More options', 'Convert to text');
-    expect(valueOf('Note text')).toBe('[ ] milk\n[x] eggs');
+    expect(valueOf('Note text')).toBe('[ ] milk\n\n[x] eggs');
   });
 
   test.each([
@@ -407,7 +445,7 @@ describe('Convert', () => {
       textNote('Plan', `short\n${'x'.repeat(501)}`),
     ],
     [
-      'A text note holds up to 100,000 characters, and this would make 100,199.',
+      'A text note holds up to 100,000 characters, and this would make 100,200.',
       checklist(`${'x'.repeat(500)}\n`.repeat(200)),
     ],
   ])('refuses, saying: %s', async (reason, note) => {

@@ -303,3 +303,47 @@ test('a selection offers Share only for one note with text', async () => {
   await tap('More options');
   expect(screen.queryByText('Share')).toBeNull();
 });
+
+test.each([
+  [['Export'], 'Exported 1 note', 1],
+  [['Duplicate'], 'Note duplicated', 2],
+  [['Archive'], 'Archived 1 note', 1],
+  [['Delete', 'Undo'], '0:05', 1],
+])('%j during a recording includes the take', async (steps, shown, clips) => {
+  const { services, store } = await launchWith([], KEEPING);
+  await tap('New note', 'New audio note', 'Record');
+  await screen.findByText('Recording');
+  await settle(() => services.audio.pass(5000));
+  await tap('More options', ...steps);
+  expect(await screen.findByText(shown)).toBeOnTheScreen();
+  expect(await store.clips.held()).toHaveLength(clips);
+});
+
+describe('a search', () => {
+  const search = () => screen.getByLabelText('Search notes').props.value;
+
+  test("outlasts a note's visit, and Android's Back ends it after the selection", async () => {
+    const { services } = await launchWith([textNote('Plan'), textNote('Rent')]);
+    const back = () => settle(() => services.backButton.press());
+    await type('Search notes', 'pl');
+    await pressRow('Plan');
+    expect(services.backButton.press()).toBe(false);
+    await tap('Back');
+    await select('Plan');
+    await back();
+    expect([screen.queryByText('1 selected'), search()]).toEqual([null, 'pl']);
+    await back();
+    await expectTitles(['Plan', 'Rent']);
+    expect(services.backButton.press()).toBe(false);
+  });
+
+  test.each([
+    ['a new note', ['New note', 'New text note', 'Back']],
+    ['another tab', ['Categories', 'Notes']],
+  ])('ends with %s, so that it hides nothing afterwards', async (_, steps) => {
+    await launchWith([textNote('Plan')]);
+    await type('Search notes', 'rent');
+    await tap(...steps);
+    expect(search()).toBe('');
+  });
+});

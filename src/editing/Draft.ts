@@ -93,6 +93,10 @@ export class Draft<B extends Body = Body> {
     return this.closed;
   }
 
+  get isStored(): boolean {
+    return this.copy.exists;
+  }
+
   setTitle(title: string): void {
     const before = this.state.getState();
     if (title === before.title) return;
@@ -115,7 +119,7 @@ export class Draft<B extends Body = Body> {
     this.apply({ body });
   }
 
-  /** Changes the title and the body in one undo step. */
+  /** Changes the title and the body in one undo step. What they were becomes the previous version. */
   replace({ title, body }: NoteContent<B>): void {
     const before = this.state.getState();
     this.history.record(
@@ -199,13 +203,17 @@ export class Draft<B extends Body = Body> {
 
   private apply(change: Step | { categoryId: string | null }): void {
     if (this.closed || this.state.getState().sealed) return;
+    // A replacement, or the undoing of one, swaps the two versions, so neither is ever lost.
+    const swaps = 'title' in change && 'body' in change;
+    if (swaps) this.copy.keepAsPrevious();
     this.state.setState({
       ...(change as Partial<DraftState<B>>),
       status: this.failures > 0 ? 'failed' : 'pending',
       canUndo: this.history.canUndo,
       canRedo: this.history.canRedo,
     });
-    this.timer.changed();
+    if (swaps) void this.flush();
+    else this.timer.changed();
   }
 
   private async save(): Promise<boolean> {

@@ -38,6 +38,11 @@ export class StoredCopy {
     );
   }
 
+  /** Has the next save keep what is stored now as the previous version. */
+  keepAsPrevious(): void {
+    this.owesPrevious = true;
+  }
+
   async update({ title, body, categoryId }: Editable): Promise<void> {
     const { id, stored } = this;
     const wanted = { title, body, categoryId };

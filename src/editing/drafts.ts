@@ -4,7 +4,7 @@ import { emptyBody, newNote } from '../model/content';
 import type { Note, NoteType } from '../model/note';
 import type { Clock } from '../ports/clock';
 import type { Notes } from '../store/NoteStore';
-import { Draft, type SaveFailure } from './Draft';
+import { Draft, errorFor, type SaveFailure } from './Draft';
 
 export interface NewDraft {
   readonly type: NoteType;
@@ -15,12 +15,16 @@ export interface NewDraft {
 export interface Drafts {
   /** Why some draft is unsaved, or null. */
   readonly failure: StoreApi<SaveFailure | null>;
+  /** The new notes whose first save has failed, so that the store cannot list them. */
+  readonly unlisted: StoreApi<readonly Draft[]>;
   /** Null when the note is gone, unless `create` says what to make in its place. */
   open(id: string, create?: NewDraft): Promise<Draft | null>;
   create(fields: NewDraft): Draft;
   /** The note as the user last left it, saved or not. */
   read(id: string): Promise<Note | null>;
   flushAll(): Promise<boolean>;
+  /** Stores the pending edits of these notes, or throws why it could not. */
+  save(ids: readonly string[]): Promise<void>;
   /** Runs a write that deletes notes, so that no pending save can bring them back. */
   remove(ids: readonly string[], write: () => Promise<void>): Promise<void>;
   /** Runs a write that locks or unlocks a note, between two saves of its draft. */
@@ -38,12 +42,17 @@ export function createDrafts(notes: Notes, clock: Clock): Drafts {
   const open = new Map<string, Draft>();
   const turns = new Mutex();
   const failure = createStore<SaveFailure | null>(() => null);
+  const unlisted = createStore<readonly Draft[]>(() => []);
 
   function reportFailure(): void {
-    const failures = [...open.values()].map(
+    const failed = [...open.values()].filter(
       draft => draft.state.getState().failure,
     );
-    failure.setState(failures.find(Boolean) ?? null);
+    failure.setState(failed[0]?.state.getState().failure ?? null);
+    unlisted.setState(
+      failed.filter(draft => !draft.isStored),
+      true,
+    );
   }
 
   function track(note: Note, isStored: boolean): Draft {
@@ -87,6 +96,7 @@ export function createDrafts(notes: Notes, clock: Clock): Drafts {
 
   return {
     failure,
+    unlisted,
     open: (id, create) =>
       turns.runExclusive(async () => {
         const draft = await unsealed(id);
@@ -110,6 +120,12 @@ export function createDrafts(notes: Notes, clock: Clock): Drafts {
         [...open.values()].map(draft => draft.flush()),
       );
       return results.every(Boolean);
+    },
+    async save(ids) {
+      for (const draft of ids.flatMap(id => open.get(id) ?? [])) {
+        if (!(await draft.flush()))
+          throw errorFor(draft.state.getState().failure);
+      }
     },
     remove: (ids, write) =>
       turns.runExclusive(async () => {

@@ -12,22 +12,22 @@ export function useDuplicate(target: Target): NoteAction | null {
   const { t } = useTranslation();
   const { store, services } = useNotebook();
   const { toast } = useFeedback();
-  const { whenStored, endSelection } = useSteps(target);
+  const { finishRecording, whenStored, endSelection } = useSteps(target);
   const requireAccess = useRequireAccess();
   const id = onlyId(target);
   if (id === undefined) return null;
+  const run = async () => {
+    if (!(await requireAccess([id]))) return;
+    await duplicateNote({ ...services, store }, id, title =>
+      t('actions.copyTitle', { title }),
+    );
+    toast(t('actions.duplicated'));
+    endSelection();
+  };
   return {
     icon: 'duplicate',
     label: t('actions.duplicate'),
-    onPress: () =>
-      whenStored(async () => {
-        if (!(await requireAccess([id]))) return;
-        await duplicateNote({ ...services, store }, id, title =>
-          t('actions.copyTitle', { title }),
-        );
-        toast(t('actions.duplicated'));
-        endSelection();
-      }),
+    onPress: () => void finishRecording().then(() => whenStored(run)),
   };
 }
 
@@ -51,13 +51,16 @@ export function useShareAction(
 export function useExportAction(target: Target): NoteAction {
   const { t } = useTranslation();
   const { exportNotes } = useExport();
-  const { endSelection } = useSteps(target);
+  const { finishRecording, endSelection } = useSteps(target);
+  const run = async () => {
+    await finishRecording();
+    if (await exportNotes(target.ids)) endSelection();
+  };
   return {
     icon: 'export',
     label: t('actions.export'),
     prominent: true,
-    onPress: () =>
-      void exportNotes(target.ids).then(done => done && endSelection()),
+    onPress: () => void run(),
   };
 }
 

@@ -7,7 +7,7 @@ export function useDelete(target: Target): NoteAction {
   const { t } = useTranslation();
   const { store, drafts, services } = useNotebook();
   const { attempt, confirm, toast } = useFeedback();
-  const { saveEdits, offerUndo } = useSteps(target);
+  const { finishRecording, offerUndo } = useSteps(target);
   const { ids, place, onDone } = target;
   const count = ids.length;
   const label = t(
@@ -15,10 +15,12 @@ export function useDelete(target: Target): NoteAction {
   );
 
   async function moveToTrash(): Promise<void> {
-    await saveEdits();
+    await finishRecording();
+    await drafts.save(ids);
+    // An empty new note is never stored, so there is nothing to bring back.
+    const [kept] = await store.notes.heads(ids.slice(0, 1));
     const trashedAt = new Date(services.clock.now()).toISOString();
     await drafts.remove(ids, () => store.notes.file(ids, { trashedAt }));
-    const [kept] = await store.notes.heads(ids.slice(0, 1));
     if (kept) offerUndo(t('actions.trashed', { count }), { trashedAt: null });
   }
 

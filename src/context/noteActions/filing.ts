@@ -24,20 +24,20 @@ export function usePin(target: Target, pinned: boolean): NoteAction {
 export function useArchive(target: Target, archived: boolean): NoteAction {
   const { t } = useTranslation();
   const { store } = useNotebook();
-  const { whenStored, offerUndo } = useSteps(target);
+  const { finishRecording, whenStored, offerUndo } = useSteps(target);
   const count = target.ids.length;
+  const run = async () => {
+    await store.notes.file(target.ids, { archived: !archived });
+    offerUndo(
+      t(archived ? 'actions.unarchived' : 'actions.archived', { count }),
+      { archived },
+    );
+    target.onDone();
+  };
   return {
     icon: archived ? 'restore' : 'archive',
     label: t(archived ? 'actions.unarchive' : 'actions.archive'),
-    onPress: () =>
-      whenStored(async () => {
-        await store.notes.file(target.ids, { archived: !archived });
-        offerUndo(
-          t(archived ? 'actions.unarchived' : 'actions.archived', { count }),
-          { archived },
-        );
-        target.onDone();
-      }),
+    onPress: () => void finishRecording().then(() => whenStored(run)),
   };
 }
 

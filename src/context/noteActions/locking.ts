@@ -7,10 +7,10 @@ import { useSteps, type NoteAction, type Target } from './target';
 
 export function useLockAction(target: Target, locked: boolean): NoteAction {
   const { t } = useTranslation();
-  const { audio, lock } = useNotebook();
+  const { lock } = useNotebook();
   const { toast } = useFeedback();
   const { withProgress } = useLockPrompts();
-  const { whenStored, endSelection } = useSteps(target);
+  const { finishRecording, whenStored, endSelection } = useSteps(target);
   const requireLock = useRequireLock();
   const client = useQueryClient();
   const { ids } = target;
@@ -38,14 +38,9 @@ export function useLockAction(target: Target, locked: boolean): NoteAction {
     endSelection();
   }
 
-  async function finishRecording(): Promise<void> {
-    for (const id of ids) await audio.recording.finish(id);
-  }
-
   return {
     icon: change,
     label: t(`lock.${change}.action`, { count }),
-    // A first take is all the content that a new note may have.
     onPress: () => void finishRecording().then(() => whenStored(run)),
   };
 }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import type { MenuItem } from '../../components/Menu';
-import { errorFor } from '../../editing/Draft';
 import type { NoteType } from '../../model/note';
 import type { Filing } from '../../store/NoteStore';
 import { useFeedback } from '../feedback';
@@ -23,8 +22,8 @@ export interface NoteAction extends MenuItem {
 }
 
 interface Steps {
-  /** Stores every pending edit, or throws. */
-  readonly saveEdits: () => Promise<void>;
+  /** For an action that needs all of a note: a take is part of it only once it has ended. */
+  readonly finishRecording: () => Promise<void>;
   /** Runs `task` once the notes are stored as the user sees them, and shows any failure. */
   readonly whenStored: (task: () => Promise<void>) => void;
   /** Says what was done, and offers to file the notes back. */
@@ -35,19 +34,17 @@ interface Steps {
 /** The steps that actions have in common. */
 export function useSteps({ ids, place, onDone }: Target): Steps {
   const { t } = useTranslation();
-  const { store, drafts } = useNotebook();
+  const { store, drafts, audio } = useNotebook();
   const { attempt, toast } = useFeedback();
 
-  async function saveEdits(): Promise<void> {
-    if (await drafts.flushAll()) return;
-    throw errorFor(drafts.failure.getState());
-  }
-
   return {
-    saveEdits,
+    async finishRecording() {
+      if (place === 'editor')
+        for (const id of ids) await audio.recording.finish(id);
+    },
     whenStored: task =>
       void attempt(async () => {
-        await saveEdits();
+        await drafts.save(ids);
         const unwritten =
           place === 'editor' && (await store.notes.heads(ids)).length === 0;
         if (unwritten) toast(t('actions.emptyNote'));

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { EmptyState } from '../../components/EmptyState';
 import type { MenuItem } from '../../components/Menu';
 import { useNoteWindow } from '../../context/noteWindow';
@@ -13,6 +14,7 @@ import { NoteList } from './NoteList';
 import { NothingToShow } from './NothingToShow';
 import { SearchField } from './SearchField';
 import { SelectionBar } from './SelectionBar';
+import { UnlistedNotes } from './UnlistedNotes';
 import { useSelection } from './useSelection';
 
 interface Props {
@@ -69,6 +71,7 @@ export function NoteBrowser({
         })
       )}
       <SaveFailureBanner />
+      {shelf === 'notes' && <UnlistedNotes onOpen={open} />}
       {(!empty || narrowed) && (
         <View style={styles.filters}>
           <View style={styles.filter}>
@@ -91,12 +94,18 @@ export function NoteBrowser({
       {query &&
         !notes.failed &&
         (empty ? (
-          <NothingToShow
-            query={query}
-            onSearchAll={() => onCategory?.(undefined)}
+          <KeyboardAvoidingView
+            automaticOffset
+            behavior="padding"
+            style={styles.fill}
           >
-            {hint}
-          </NothingToShow>
+            <NothingToShow
+              query={query}
+              onSearchAll={() => onCategory?.(undefined)}
+            >
+              {hint}
+            </NothingToShow>
+          </KeyboardAvoidingView>
         ) : (
           <NoteList
             notes={notes}
@@ -112,6 +121,7 @@ export function NoteBrowser({
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   // The two share a line where there is room, which leaves a phone on its side more rows.
   filters: {
     flexDirection: 'row',

@@ -36,6 +36,8 @@ export function WritingFrame({
   const { t } = useTranslation();
   const sheet = useOverlay();
   const convert = useConvert(draft);
+  // A locked note keeps no previous version.
+  const locked = useStore(draft.state, state => state.locked);
   const previous: MenuItem = {
     icon: 'history',
     label: t('tools.previous.title'),
@@ -45,7 +47,7 @@ export function WritingFrame({
     <EditorFrame
       draft={draft}
       headingInBody
-      menu={[...(menu ?? []), convert, previous]}
+      menu={[...(menu ?? []), convert, ...(locked ? [] : [previous])]}
       footer={
         <WritingToolbar draft={draft} find={find}>
           {tools}
