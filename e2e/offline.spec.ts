@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './fixtures';
+import { enterPassphrase, setUpLock } from './lock';
 import type { Phone } from './phone';
 import {
   button,
@@ -103,6 +104,44 @@ const TOUR: Record<string, (page: Page, phone: Phone) => Promise<void>> = {
     await chooseFromMenu(page, 'Delete');
     await button(page, 'Delete').click();
     await expect(page.getByText('Moved 1 note to the trash')).toBeVisible();
+  },
+
+  async 'back from the trash and the archive'(page) {
+    await chooseFromMenu(page, 'Trash');
+    await noteRow(page, 'Memo').click();
+    await button(page, 'Restore').click();
+    await goBack(page);
+    await chooseFromMenu(page, 'Archive');
+    await noteRow(page, 'Shop').click();
+    await chooseFromMenu(page, 'Unarchive');
+    await expect(page.getByText('The archive is empty.')).toBeVisible();
+    await goBack(page);
+  },
+
+  async 'find, the previous version and a duplicate'(page) {
+    await noteRow(page, 'Shop').click();
+    await button(page, 'Find in note').click();
+    await field(page, 'Find in note').fill('eggs');
+    await expect(page.getByText('1 of 1')).toBeVisible();
+    await chooseFromMenu(page, 'Previous version');
+    await button(page, 'Restore').click();
+    await expect(field(page, 'Item text')).toHaveValue('Eggs');
+    await chooseFromMenu(page, 'Duplicate');
+    await goBack(page);
+    await expect(noteRow(page, 'Shop (copy)')).toBeVisible();
+  },
+
+  async 'a locked note'(page) {
+    await noteRow(page, 'Shop').click();
+    await chooseFromMenu(page, 'Lock note');
+    await setUpLock(page);
+    await expect(page.getByText('Note locked.')).toBeVisible();
+    await button(page, 'More options').click();
+    await expect(page.getByRole('menu')).not.toContainText('Previous version');
+    await page.getByRole('menuitem', { name: 'Lock now' }).click();
+    await enterPassphrase(page);
+    await expect(field(page, 'Item text')).toHaveValue('Eggs');
+    await goBack(page);
   },
 
   async 'text shared from another app'(page, phone) {
