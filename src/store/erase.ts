@@ -1,6 +1,7 @@
 import type { SqlStatement } from '../ports/sql';
 import { ledgerChanges } from './clips';
 import type { Reader, Turn } from './Connection';
+import { DatabaseDamaged } from './errors';
 import { readMemo, writeMemo } from './memoRows';
 import type { Topic } from './NoteStore';
 import type { NoteRow } from './rows';
@@ -46,6 +47,7 @@ export async function scrubOwed(reader: Reader): Promise<boolean> {
 /** The debt is cleared last, so a failure or a kill leaves it for the next try. */
 export async function scrub(turn: Turn): Promise<void> {
   try {
+    await requireSound(turn);
     await turn.run('VACUUM');
   } catch (error) {
     await tryToEmptyTheLog(turn);
@@ -53,6 +55,16 @@ export async function scrub(turn: Turn): Promise<void> {
   }
   await turn.run(EMPTY_THE_LOG);
   await turn.commit([writeMemo(SCRUB_OWED, null)], []);
+}
+
+/** VACUUM copies what it can reach and says nothing of the rest, which is then gone for good. */
+export async function requireSound(reader: Reader): Promise<void> {
+  const [row] = await reader.query<{ quick_check: string }>(
+    'PRAGMA quick_check(1)',
+  );
+  if (row?.quick_check !== 'ok') {
+    throw new DatabaseDamaged('The database is damaged');
+  }
 }
 
 /** A failure here must not make a committed write look lost. The owed scrub repeats it. */

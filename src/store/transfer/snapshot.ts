@@ -3,6 +3,7 @@ import type { Bodies } from '../bodies/Bodies';
 import { createCategories } from '../categories';
 import { createClips } from '../clips';
 import { Connection } from '../Connection';
+import { requireSound } from '../erase';
 import type { NoteRow } from '../rows';
 import { createSettings } from '../settings';
 import { pagesOfNotes } from './pages';
@@ -13,6 +14,7 @@ export async function takeSnapshot(
   { connection, sql, bodies, clock }: StoreParts,
   path: string,
 ): Promise<Snapshot> {
+  await requireSound(connection);
   await connection.turn(turn => turn.run('VACUUM INTO ?', [sql.locate(path)]));
   const copy = new Connection(await sql.open(path));
 
