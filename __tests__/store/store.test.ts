@@ -1,3 +1,5 @@
+import { statSync } from 'node:fs';
+import { join } from 'node:path';
 import { emptyBody, newNote } from '../../src/model/content';
 import { NOTE_TYPES } from '../../src/model/note';
 import { LockClosed, SealBroken } from '../../src/ports/sealer';
@@ -138,6 +140,25 @@ describe('notes', () => {
     const body = { ...note.body, items: [...note.body.items].reverse() };
     await save(note, { body });
     expect((await store.notes.get(note.id)).body).toEqual(body);
+  });
+
+  test('a stroke writes 32 KiB at most, also between other sketches', async () => {
+    await add(sketch(300));
+    let before = await add(sketch(2000));
+    await add(sketch(300));
+    const written = [];
+    for (let x = 0; x < 150; x++) {
+      await store.notes.settle();
+      await rig.inspect('PRAGMA wal_checkpoint(TRUNCATE)');
+      const strokes = [...before.body.strokes, stroke(x)];
+      const after = { ...before, body: { ...before.body, strokes } };
+      rig.clock.advance(1000);
+      await store.notes.save({ id: before.id, before, after });
+      written.push(statSync(join(rig.folder, 'notes.db-wal')).size);
+      before = after;
+    }
+    expect(Math.min(...written)).toBeGreaterThan(0);
+    expect(Math.max(...written)).toBeLessThanOrEqual(32 * 1024);
   });
 
   test('a stroke writes only itself, and its thumbnail follows on settling', async () => {

@@ -13,6 +13,9 @@ export const PRAGMAS = [
   'PRAGMA cache_size = -16000',
 ];
 
+/** A small edit rewrites about five pages. Only an empty file takes a new size. */
+const SMALL_PAGES = 'PRAGMA page_size = 2048';
+
 /** Opens a database and brings it up to date. One that is damaged or too new is never written to. */
 export async function connect(
   sql: Sql,
@@ -23,6 +26,7 @@ export async function connect(
   try {
     database = await sql.open(path);
     const version = await versionOf(database);
+    if (version === 0) await database.query(SMALL_PAGES);
     for (const pragma of pragmas) await database.query(pragma);
     if (version < MIGRATIONS.length) await migrate(database, version);
     return new Connection(database);

@@ -6,6 +6,7 @@ import type { Reader } from './Connection';
 import { derivedRows } from './derived';
 import type { Topic } from './NoteStore';
 import { bodyColumns, clipFileOf, existing, readHeads } from './rows';
+import { dropSearchWords } from './searchWords';
 import { updateNotes } from './statements';
 import { topicsOf } from './topics';
 import { dropVersion } from './versions';
@@ -27,6 +28,7 @@ export async function lockChanges(
     statements: [
       ...bodies.delete(row),
       dropVersion(id),
+      ...dropSearchWords(row),
       updateNotes(columns, 'k = ?', row.k),
       ...bodies.insert(id, body, locked),
       ...derivedRows(id, head.title, locked ? null : body),

@@ -23,13 +23,44 @@ export const ROW_COLUMNS = 'k, id, type, reminder, locked, clip_file, stale';
 
 export const SELECT_NOTES = `SELECT ${ROW_COLUMNS} FROM notes`;
 
-/** The fields of a `NoteHead`. SQLite builds it off the JavaScript thread, which then only parses it. */
-export const HEAD_FIELDS = `'id', id, 'type', type, 'title', title, 'categoryId', category_id,
-  'createdAt', created_at, 'updatedAt', updated_at, 'trashedAt', trashed_at, 'reminder', json(reminder),
-  ${flag('pinned')}, ${flag('archived')}, ${flag('locked')}`;
+/** A note's `HeadCells` as JSON. SQLite builds an array in half the time of an object. */
+export const HEAD = `json_array(id, type, title, category_id, created_at, updated_at, trashed_at,
+  reminder, pinned, archived, locked)`;
 
-function flag(column: string): string {
-  return `'${column}', json(iif(${column}, 'true', 'false'))`;
+export type HeadCells = [
+  id: string,
+  type: NoteType,
+  title: string,
+  categoryId: string | null,
+  createdAt: string,
+  updatedAt: string,
+  trashedAt: string | null,
+  reminder: string | null,
+  pinned: number,
+  archived: number,
+  locked: number,
+];
+
+export function headOf(cells: HeadCells): NoteHead {
+  return {
+    id: cells[0],
+    type: cells[1],
+    title: cells[2],
+    categoryId: cells[3],
+    createdAt: cells[4],
+    updatedAt: cells[5],
+    trashedAt: cells[6],
+    reminder: fromJson(cells[7]),
+    pinned: cells[8] === 1,
+    archived: cells[9] === 1,
+    locked: cells[10] === 1,
+  };
+}
+
+export function withHead<Row extends { head: string }>(
+  row: Row,
+): { row: Row; head: NoteHead } {
+  return { row, head: headOf(JSON.parse(row.head) as HeadCells) };
 }
 
 export async function readHeads(
@@ -38,10 +69,10 @@ export async function readHeads(
   ...params: SqlValue[]
 ): Promise<{ row: NoteRow; head: NoteHead }[]> {
   const rows = await reader.query<NoteRow & { head: string }>(
-    `SELECT ${ROW_COLUMNS}, json_object(${HEAD_FIELDS}) AS head FROM notes WHERE ${where}`,
+    `SELECT ${ROW_COLUMNS}, ${HEAD} AS head FROM notes WHERE ${where}`,
     params,
   );
-  return rows.map(row => ({ row, head: JSON.parse(row.head) as NoteHead }));
+  return rows.map(withHead);
 }
 
 export async function readRow(

@@ -1,3 +1,5 @@
+import { SIGNATURE_COLUMNS } from './signature';
+
 /** Every table that hangs on a note goes with it. */
 const NOTE = 'REFERENCES notes ON DELETE CASCADE';
 
@@ -76,7 +78,18 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     )`,
     `CREATE TABLE sealed (note INTEGER PRIMARY KEY ${NOTE}, body BLOB NOT NULL)`,
 
-    `CREATE TABLE search (note INTEGER PRIMARY KEY ${NOTE}, words TEXT NOT NULL)`,
+    `CREATE TABLE search (
+      note INTEGER NOT NULL ${NOTE},
+      part INTEGER NOT NULL,
+      words TEXT NOT NULL,
+      PRIMARY KEY (note, part)
+    )`,
+    `CREATE TABLE signatures (
+      note INTEGER NOT NULL ${NOTE},
+      part INTEGER NOT NULL,
+      ${SIGNATURE_COLUMNS.join()},
+      PRIMARY KEY (note, part)
+    ) WITHOUT ROWID`,
     `CREATE TABLE versions (
       note INTEGER PRIMARY KEY ${NOTE},
       kept_at TEXT NOT NULL,

@@ -38,13 +38,20 @@ export class Model {
       : null;
   }
 
-  list({ shelf, sort, categoryId, search = '' }) {
-    const words = fold(search).split(' ').filter(Boolean);
+  list(query) {
+    return this.matches(query).map(({ body, ...head }) => ({
+      ...head,
+      preview: head.locked ? null : previewOf(body),
+    }));
+  }
+
+  matches({ shelf, sort, categoryId, search = '' }) {
+    const words = fold(search).split(/\s/).filter(Boolean);
     const notes = [...this.notes.values()].filter(
       note =>
         shelfOf(note) === shelf &&
         (categoryId === undefined || note.categoryId === categoryId) &&
-        words.every(word => fold(textOf(note)).includes(word)),
+        words.every(word => foldedTextOf(note).includes(word)),
     );
     if (sort === 'title') {
       const keys = new Map(
@@ -55,12 +62,7 @@ export class Model {
       const date = sort === 'created' ? 'createdAt' : 'updatedAt';
       notes.reverse().sort((a, b) => Date.parse(b[date]) - Date.parse(a[date]));
     }
-    return notes
-      .sort((a, b) => b.pinned - a.pinned)
-      .map(({ body, ...head }) => ({
-        ...head,
-        preview: head.locked ? null : previewOf(body),
-      }));
+    return notes.sort((a, b) => b.pinned - a.pinned);
   }
 
   snapshot() {
@@ -132,6 +134,13 @@ export function assertSame(actual, expected) {
 function shelfOf(note) {
   if (note.trashedAt) return 'trash';
   return note.archived ? 'archive' : 'notes';
+}
+
+const folded = new WeakMap();
+
+function foldedTextOf(note) {
+  if (!folded.has(note)) folded.set(note, fold(textOf(note)));
+  return folded.get(note);
 }
 
 function textOf({ title, locked, body }) {

@@ -1,9 +1,11 @@
-import type { SqlValue } from '../../ports/sql';
+import type { SqlStatement, SqlValue } from '../../ports/sql';
 import type { Connection, Turn } from '../Connection';
-import { searchWordsOf, settle, staleNotes } from '../derived';
-import { LIST } from '../statements';
+import { settle, staleNotes } from '../derived';
+import { searchWordsOf } from '../searchWords';
+import { signatureTests } from '../signature';
+import { LIST, statement } from '../statements';
 
-/** A condition on a row of the `search` table. */
+/** A condition on a column named `candidate`, which holds a note's key. */
 export interface Match {
   readonly where: string;
   readonly params: readonly SqlValue[];
@@ -32,7 +34,7 @@ export class Matcher {
       JSON.stringify(notes.map(note => note.key)),
     );
     return {
-      where: `iif(note IN ${LIST}, note IN ${LIST}, ${stored.where})`,
+      where: `iif(candidate IN ${LIST}, candidate IN ${LIST}, ${stored.where})`,
       params: [...keys, ...stored.params],
     };
   }
@@ -50,24 +52,42 @@ export class Matcher {
   }
 }
 
+/** The words that get a test of their own. The longest is likely the rarest, and spares the others. */
+export function tellingWords(words: readonly string[]): string[] {
+  return words
+    .filter(word => word.length <= LONGEST_PATTERN)
+    .sort((a, b) => b.length - a.length)
+    .slice(0, MOST_PATTERNS);
+}
+
+/** What follows FROM. A part's words are fetched only if its signature passes. */
+export function rowsWith(word: string): SqlStatement {
+  const pattern = `*${word.replace(/[*?[]/g, '[$&]')}*`;
+  const tests = signatureTests(word);
+  if (tests.length === 0)
+    return statement('search WHERE words GLOB ?', pattern);
+  return statement(
+    `signatures AS passed WHERE ${tests.join(' AND ')}
+     AND (SELECT words GLOB ? FROM search WHERE note = passed.note AND part = passed.part)`,
+    pattern,
+  );
+}
+
 function storedMatch(words: readonly string[]): Match {
-  const tests: string[] = [];
-  const params: string[] = [];
-  const rest: string[] = [];
-  // The longest word is likely the rarest, and spares the other tests.
-  for (const word of [...words].sort((a, b) => b.length - a.length)) {
-    if (tests.length < MOST_PATTERNS && word.length <= LONGEST_PATTERN) {
-      tests.push('words GLOB ?');
-      params.push(`*${word.replace(/[*?[]/g, '[$&]')}*`);
-    } else {
-      rest.push(word);
-    }
-  }
+  const telling = tellingWords(words);
+  const rows = telling.map(rowsWith);
+  const tests = rows.map(({ sql }) => hasRow(sql));
+  const params = rows.flatMap(row => row.params ?? []);
+  const rest = words.filter(word => !telling.includes(word));
   if (rest.length > 0) {
     tests.push(
-      'NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(words, atom) = 0)',
+      `NOT EXISTS (SELECT 1 FROM json_each(?) WHERE NOT ${hasRow('search WHERE instr(words, atom)')})`,
     );
     params.push(JSON.stringify(rest));
   }
   return { where: tests.join(' AND '), params };
+}
+
+function hasRow(rows: string): string {
+  return `EXISTS (SELECT 1 FROM ${rows} AND note = candidate)`;
 }

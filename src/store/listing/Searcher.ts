@@ -1,38 +1,30 @@
 import type { NoteQuery } from '../../model/listing';
-import type { Connection, Turn } from '../Connection';
+import type { Connection, Reader, Turn } from '../Connection';
 import type { Cursor, NotePage } from '../NoteStore';
-import { LIST } from '../statements';
-import type { Matcher } from './Matcher';
-import { type Entry, PAGE_SIZE, pageOf, readJson, walkOf } from './walk';
+import { type Matcher, tellingWords } from './Matcher';
+import { narrows, type Progress, SearchMemory } from './SearchMemory';
+import { sift } from './sieve';
+import { PAGE_SIZE, pageOf, readEntries, readJson, walkOf } from './walk';
 
-/** How many notes one turn looks through before it lets a save or a newer search go first. */
-const SLICE = 2000;
-const REMEMBERED = 64;
-
-/** How far a search has come: `hits` holds every match up to `reached`. */
-interface Progress {
-  readonly scope: string;
-  readonly words: readonly string[];
-  readonly hits: readonly Entry[];
-  readonly reached: Cursor | null;
-  readonly ended: boolean;
-}
+/** How many notes of the list one turn looks through. */
+const SLICE = 400;
+/** Sifting is the faster way once a page is more slices away than this. */
+const SLICES_WORTH_WALKING = 3;
 
 /**
- * Walks the list in order and stops at a full page. A search that narrows an
- * earlier one goes on where that one stopped, so typing a word costs one pass at most.
+ * Walks the list in order and stops at a full page. Where hits prove scarce, it
+ * sifts the notebook and walks only the notes that are left. A search that narrows
+ * an earlier one goes on where that one stopped, so typing a word sifts once at most.
  */
 export class Searcher {
-  private recent: Progress[] = [];
-  private generation = 0;
+  private memory = new SearchMemory();
 
   constructor(
     private readonly connection: Connection,
     private readonly matcher: Matcher,
   ) {
     connection.subscribe('notes', () => {
-      this.recent = [];
-      this.generation++;
+      this.memory = new SearchMemory();
     });
   }
 
@@ -42,22 +34,30 @@ export class Searcher {
     after: Cursor | null,
     signal?: AbortSignal,
   ): Promise<NotePage> {
-    let startedIn = this.generation;
-    const step = (advance: (turn: Turn) => Promise<Progress>) =>
-      this.connection.turn(async turn => {
+    const step = <T>(task: (turn: Turn) => Promise<T>) =>
+      this.connection.turn(turn => {
         if (signal?.aborted) throw new Error('The search was given up');
-        const progress = await advance(turn);
-        if (startedIn === this.generation) this.remember(progress);
-        return progress;
+        return task(turn);
       });
+    const stepwise: Reader = {
+      query: (sql, params) => step(turn => turn.query(sql, params)),
+    };
 
+    // If a save comes between two steps, what this search learns goes with the old memory.
+    let { memory } = this;
     let progress = await step(turn => {
-      startedIn = this.generation;
+      memory = this.memory;
       return this.start(turn, query, words, after);
     });
-    while (!progress.ended && progress.hits.length <= PAGE_SIZE) {
-      progress = await step(turn => this.scan(turn, query, progress));
+    while (!progress.ended && missing(progress) > 0) {
+      for (const word of isScarce(progress) ? tellingWords(words) : []) {
+        if (memory.hasSifted(word) || memory.candidates(words)) continue;
+        memory.keepSifted(word, await sift(stepwise, word));
+      }
+      const among = memory.candidates(words);
+      progress = await step(turn => this.scan(turn, query, progress, among));
     }
+    memory.keep(progress);
     return pageOf(progress.hits);
   }
 
@@ -68,54 +68,58 @@ export class Searcher {
     after: Cursor | null,
   ): Promise<Progress> {
     const scope = JSON.stringify({ shelf, sort, categoryId, after });
-    const [wider] = this.recent
-      .filter(old => old.scope === scope && narrows(words, old.words))
-      .sort((a, b) => b.words.join().length - a.words.join().length);
-    if (!wider) return { scope, words, hits: [], reached: after, ended: false };
+    const wider = this.memory.wider(scope, words);
+    if (!wider) {
+      return {
+        scope,
+        words,
+        hits: [],
+        reached: after,
+        slices: 0,
+        ended: false,
+      };
+    }
     if (wider.hits.length === 0 || narrows(wider.words, words)) {
       return { ...wider, words };
     }
 
     const match = await this.matcher.match(turn, words);
-    const rows = await turn.query<{ note: number }>(
-      `SELECT note FROM search WHERE note IN ${LIST} AND ${match.where}`,
+    const keys = await readJson<number>(
+      turn,
+      `SELECT candidate AS json FROM (SELECT value AS candidate FROM json_each(?)) WHERE ${match.where}`,
       [JSON.stringify(wider.hits.map(hit => hit.key)), ...match.params],
     );
-    const kept = new Set(rows.map(row => row.note));
-    return {
-      ...wider,
-      words,
-      hits: wider.hits.filter(hit => kept.has(hit.key)),
-    };
+    const hits = wider.hits.filter(hit => keys.includes(hit.key));
+    return { ...wider, words, hits };
   }
 
   private async scan(
     turn: Turn,
     query: NoteQuery,
     progress: Progress,
+    among?: readonly number[],
   ): Promise<Progress> {
     const match = await this.matcher.match(turn, progress.words);
-    const walk = walkOf(query, progress.reached);
+    const walk = walkOf(query, progress.reached, among);
     const ahead = `FROM ${walk.from} WHERE ${walk.where} ORDER BY ${walk.order}`;
-    const wanted = PAGE_SIZE + 1 - progress.hits.length;
+    const wanted = missing(progress);
     // CROSS JOIN keeps the slice as the outer loop, so hits come in its order and the LIMIT ends the walk.
-    const hits = await readJson<Entry>(
+    const hits = await readEntries(
       turn,
       `SELECT ${walk.entry} AS json
-       FROM (SELECT k AS candidate ${ahead} LIMIT ${SLICE})
-       CROSS JOIN search ON note = candidate
+       FROM (SELECT k AS candidate ${ahead} LIMIT ${among?.length ?? SLICE})
        CROSS JOIN notes ON k = candidate
        WHERE ${match.where} LIMIT ${wanted}`,
       [...walk.params, ...match.params],
     );
-    const [reached = null] =
-      hits.length === wanted
-        ? [hits.at(-1)?.cursor]
-        : await readJson<Cursor>(
-            turn,
-            `SELECT ${walk.cursor} AS json ${ahead} LIMIT 1 OFFSET ${SLICE - 1}`,
-            walk.params,
-          );
+    let reached = hits[wanted - 1]?.cursor;
+    if (!reached && !among) {
+      [reached] = await readJson<Cursor>(
+        turn,
+        `SELECT ${walk.cursor} AS json ${ahead} LIMIT 1 OFFSET ${SLICE - 1}`,
+        walk.params,
+      );
+    }
 
     // A save between two slices can move a note ahead of the walk again.
     const found = new Set(hits.map(hit => hit.key));
@@ -123,22 +127,18 @@ export class Searcher {
     return {
       ...progress,
       hits: [...earlier, ...hits],
-      reached,
+      reached: reached ?? null,
+      slices: progress.slices + (hits.length < wanted ? 1 : 0),
       ended: !reached,
     };
   }
-
-  private remember(progress: Progress): void {
-    const others = this.recent.filter(
-      old =>
-        old.scope !== progress.scope ||
-        old.words.join(' ') !== progress.words.join(' '),
-    );
-    this.recent = [progress, ...others].slice(0, REMEMBERED);
-  }
 }
 
-/** True when every note that matches `words` also matches `earlier`. */
-function narrows(words: readonly string[], earlier: readonly string[]) {
-  return earlier.every(old => words.some(word => word.includes(old)));
+function isScarce(progress: Progress): boolean {
+  const { hits, slices } = progress;
+  return hits.length * SLICES_WORTH_WALKING < missing(progress) * slices;
+}
+
+function missing({ hits }: Progress): number {
+  return PAGE_SIZE + 1 - hits.length;
 }

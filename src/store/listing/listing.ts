@@ -8,7 +8,7 @@ import { fromJson, readRow } from '../rows';
 import { KEY_OF_ID } from '../statements';
 import { Matcher } from './Matcher';
 import { Searcher } from './Searcher';
-import { type Entry, PAGE_SIZE, pageOf, readJson, walkOf } from './walk';
+import { PAGE_SIZE, pageOf, readEntries, walkOf } from './walk';
 
 export function createListing(connection: Connection): Listing {
   const matcher = new Matcher(connection);
@@ -19,7 +19,7 @@ export function createListing(connection: Connection): Listing {
       const words = query.search ? wordsOf(query.search) : [];
       if (words.length > 0) return searcher.page(query, words, after, signal);
       const { entry, from, where, order, params } = walkOf(query, after);
-      const entries = await readJson<Entry>(
+      const entries = await readEntries(
         connection,
         `SELECT ${entry} AS json FROM ${from}
          WHERE ${where} ORDER BY ${order} LIMIT ${PAGE_SIZE + 1}`,
@@ -35,10 +35,9 @@ export function createListing(connection: Connection): Listing {
           words.length > 0 ? await matcher.match(turn, words) : null;
         const { from, where, order, params } = walkOf(query, null);
         const rows = await turn.query<{ id: string }>(
-          `SELECT id FROM ${from}
-           ${match ? `CROSS JOIN search ON note = k AND ${match.where}` : ''}
-           WHERE ${where} ORDER BY ${order}`,
-          [...(match?.params ?? []), ...params],
+          `SELECT id, k AS candidate FROM ${from}
+           WHERE ${where} AND ${match?.where ?? 'true'} ORDER BY ${order}`,
+          [...params, ...(match?.params ?? [])],
         );
         return rows.map(row => row.id);
       }),

@@ -1,9 +1,15 @@
-import type { NoteQuery, NoteSummary, Shelf } from '../../model/listing';
+import type {
+  NoteQuery,
+  NoteSummary,
+  Preview,
+  Shelf,
+} from '../../model/listing';
 import type { SortOrder } from '../../model/settings';
 import type { SqlValue } from '../../ports/sql';
 import type { Reader } from '../Connection';
 import type { Cursor, NotePage } from '../NoteStore';
-import { HEAD_FIELDS } from '../rows';
+import { HEAD, type HeadCells, headOf } from '../rows';
+import { LIST } from '../statements';
 
 export const PAGE_SIZE = 50;
 
@@ -23,7 +29,7 @@ const ORDERS: Record<
 export interface Walk {
   /** A row's `Cursor` as JSON. */
   readonly cursor: string;
-  /** A row's `Entry` as JSON. */
+  /** A row as `readEntries` wants it. */
   readonly entry: string;
   readonly from: string;
   readonly where: string;
@@ -38,7 +44,12 @@ export interface Entry {
   readonly note: NoteSummary;
 }
 
-export function walkOf(query: NoteQuery, after: Cursor | null): Walk {
+/** With `among`, it fetches just the notes with those keys and sorts them. */
+export function walkOf(
+  query: NoteQuery,
+  after: Cursor | null,
+  among?: readonly number[],
+): Walk {
   const { shelf, sort, categoryId } = query;
   const { lead, value, rising } = ORDERS[sort];
   const tests = [`shelf = ${SHELVES[shelf]}`];
@@ -46,6 +57,10 @@ export function walkOf(query: NoteQuery, after: Cursor | null): Walk {
   if (categoryId !== undefined) {
     tests.push('category_id IS ?');
     params.push(categoryId);
+  }
+  if (among) {
+    tests.push(`k IN ${LIST}`);
+    params.push(JSON.stringify(among));
   }
   if (after) {
     // Without the collation SQLite seeks on two columns only, and steps through every tie.
@@ -55,26 +70,44 @@ export function walkOf(query: NoteQuery, after: Cursor | null): Walk {
     params.push(...after);
   }
   const direction = rising ? 'ASC' : 'DESC';
-  const cursor = `json_array(${lead}, ${value}, k)`;
-  const note = `json_object(${HEAD_FIELDS}, 'preview', json(preview))`;
+  const place = `${lead}, ${value}, k`;
   return {
-    cursor,
-    entry: `json_object('key', k, 'cursor', ${cursor}, 'note', ${note})`,
-    from: `notes INDEXED BY ${categoryId === undefined ? 'by' : 'filed_by'}_${sort}`,
+    cursor: `json_array(${place})`,
+    entry: `json_array(${HEAD}, json(preview), ${place})`,
+    from: among
+      ? 'notes NOT INDEXED'
+      : `notes INDEXED BY ${categoryId === undefined ? 'by' : 'filed_by'}_${sort}`,
     where: tests.join(' AND '),
     order: `${lead} ${direction}, ${value} ${direction}, k ${direction}`,
     params,
   };
 }
 
-/** Runs a query whose one column is named `json`. */
+/** Runs a query whose one column is named `json`. Its rows cross to JavaScript as one string. */
 export async function readJson<Value>(
   reader: Reader,
   sql: string,
   params: readonly SqlValue[],
 ): Promise<Value[]> {
-  const rows = await reader.query<{ json: string }>(sql, params);
-  return rows.map(row => JSON.parse(row.json) as Value);
+  const [all] = await reader.query<{ joined: string | null }>(
+    `SELECT group_concat(json) AS joined FROM (${sql})`,
+    params,
+  );
+  return JSON.parse(`[${all?.joined ?? ''}]`) as Value[];
+}
+
+export async function readEntries(
+  reader: Reader,
+  sql: string,
+  params: readonly SqlValue[],
+): Promise<Entry[]> {
+  type Cells = [HeadCells, Preview | null, number, string, number];
+  const rows = await readJson<Cells>(reader, sql, params);
+  return rows.map(([head, preview, lead, value, key]) => ({
+    key,
+    cursor: [lead, value, key],
+    note: Object.assign(headOf(head), { preview }),
+  }));
 }
 
 /** One entry more than a page holds shows that another page follows. */

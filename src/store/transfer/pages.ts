@@ -1,6 +1,6 @@
 import type { NoteHead } from '../../model/note';
 import type { Reader } from '../Connection';
-import { HEAD_FIELDS, ROW_COLUMNS, type NoteRow } from '../rows';
+import { HEAD, ROW_COLUMNS, type NoteRow, withHead } from '../rows';
 
 type Row = NoteRow & { head: string; preview: string | null };
 
@@ -10,10 +10,10 @@ export async function* pagesOfNotes(
 ): AsyncGenerator<{ row: Row; head: NoteHead }[], void> {
   for (let after: number | undefined = 0; after !== undefined;) {
     const rows: Row[] = await reader.query<Row>(PAGE, [after]);
-    yield rows.map(row => ({ row, head: JSON.parse(row.head) as NoteHead }));
+    yield rows.map(withHead);
     after = rows.at(-1)?.k;
   }
 }
 
-const PAGE = `SELECT ${ROW_COLUMNS}, preview, json_object(${HEAD_FIELDS}) AS head
+const PAGE = `SELECT ${ROW_COLUMNS}, preview, ${HEAD} AS head
   FROM notes WHERE k > ? ORDER BY k LIMIT 500`;
