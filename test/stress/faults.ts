@@ -6,7 +6,7 @@ import { assertSound } from './agreement';
 import { assertSame, Model, snapshotOf } from './model';
 import { nextWrite } from './writes';
 
-const FAULTS = [
+export const FAULTS = [
   ['database or disk is full', StorageFull],
   ['disk I/O error', StorageFull],
   ['unable to open database file', StorageFull],

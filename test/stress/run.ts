@@ -1,7 +1,9 @@
 import { parseArgs } from 'node:util';
 import { checkAgreement } from './agreement';
+import { checkEditing } from './editing';
 import { checkFullDatabase, checkInjectedFaults } from './faults';
 import { checkKills } from './kills';
+import { checkSearches } from './searches';
 import { checkTraces } from './traces';
 import { checkUnreadableFiles } from './unreadable';
 
@@ -15,6 +17,8 @@ const CHECKS = {
   traces: () => checkTraces(seed, 6000),
   full: () => checkFullDatabase(seed, 3000),
   faults: () => checkInjectedFaults(seed, 2000),
+  editing: () => checkEditing(seed, 1000),
+  searches: () => checkSearches(seed, 10_000, 100),
   model: () => checkAgreement(seed, 100_000),
   kills: () =>
     Promise.all([0, 1].map(lane => checkKills(2 * seed + lane, 500))),

@@ -5,11 +5,13 @@ import { Random } from '../../dev/notebook/random';
 import { DatabaseDamaged, DatabaseTooNew } from '../../src/store/errors';
 import { makeFolder, removeFolder } from '../folder';
 import { openTestStore } from '../store';
+import { assertSound } from './agreement';
 import { Model, snapshotOf } from './model';
 import { nextWrite } from './writes';
 
-const PAGE = 4096;
+const PAGE = 2048;
 const VERSION_OFFSET = 60;
+const ROW_COUNT_OFFSET = 3;
 
 const HARMS = [
   [
@@ -52,13 +54,57 @@ export async function checkUnreadableFiles(seed: number, files: number) {
       const { store } = await openTestStore(folder);
       await snapshotOf(store).finally(store.close);
     }, expected);
-    assert.ok(
-      readFileSync(join(folder, 'notes.db')).equals(harmed),
-      'The file was changed',
-    );
+    assertUnchanged(folder, harmed);
     removeFolder(folder);
   }
-  return { files };
+  return {
+    files,
+    scrubsRefused: await checkScrubOfDamage(sound, random, files),
+  };
+}
+
+/** Damage deep in a file goes unseen at launch. The scrub must not write over what could still be recovered, nor a backup pass for whole. */
+async function checkScrubOfDamage(
+  sound: Buffer,
+  random: Random,
+  files: number,
+) {
+  let refused = 0;
+  for (let index = 0; index < files; index++) {
+    const start = PAGE * random.between(1, sound.length / PAGE - 1);
+    const harmed = Buffer.from(sound);
+    if (index % 2) harmed.fill(0, start, start + PAGE);
+    else harmed.writeUInt16BE(1, start + ROW_COUNT_OFFSET);
+    const folder = makeFolder();
+    writeFileSync(join(folder, 'notes.db'), harmed);
+    const rig = await openTestStore(folder).catch(() => null);
+    if (
+      rig &&
+      !(await assertSound(rig).then(
+        () => true,
+        () => false,
+      ))
+    ) {
+      await assert.rejects(rig.store.upkeep.scrub(), DatabaseDamaged);
+      await assert.rejects(
+        rig.store.transfer.snapshot('copy.db'),
+        DatabaseDamaged,
+      );
+      await rig.store.close();
+      assertUnchanged(folder, harmed);
+      refused++;
+    }
+    await rig?.dispose();
+    removeFolder(folder);
+  }
+  return refused;
+}
+
+function assertUnchanged(folder: string, before: Buffer) {
+  assert.ok(
+    readFileSync(join(folder, 'notes.db')).equals(before),
+    'The file was changed',
+  );
 }
 
 function withVersion(file: Buffer, version: number) {
