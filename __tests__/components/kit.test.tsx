@@ -102,6 +102,34 @@ test('a toast is announced, shows above a dialog, outlives it and then goes', as
   expect(screen.queryByText(message)).toBeNull();
 });
 
+test('a long toast stays for long enough to be read', async () => {
+  jest.useFakeTimers();
+  const message = 'word '.repeat(20).trim();
+  await render(<Go run={({ toast }) => toast(message)} />, { wrapper });
+  await press('Go');
+  await act(() => jest.advanceTimersByTime(7000));
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTime(1000));
+  expect(screen.queryByText(message)).toBeNull();
+});
+
+test('a question that a double tap asks twice is shown once', async () => {
+  const answered = jest.fn();
+  await render(
+    <Go
+      run={({ confirm }) =>
+        confirm({ title: 'Sure?', confirmLabel: 'Yes' }).then(answered)
+      }
+    />,
+    { wrapper },
+  );
+  await press('Go');
+  await press('Go');
+  await press('Yes');
+  expect(screen.queryByText('Sure?')).toBeNull();
+  expect(answered.mock.calls).toEqual([[false], [true]]);
+});
+
 test('a tap outside does not close a dialog that holds input', async () => {
   const onClose = jest.fn();
   await render(<Dialog visible holdsInput title="Name" onClose={onClose} />, {

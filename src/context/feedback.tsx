@@ -21,6 +21,7 @@ import { StorageFull } from '../store/errors';
 
 const TOAST_MS = 4000;
 const TOAST_WITH_ACTION_MS = 8000;
+const READING_MS_PER_CHARACTER = 80;
 
 export interface Feedback {
   toast: (message: string, action?: Action) => void;
@@ -73,14 +74,23 @@ export function useFeedback(): Feedback {
   return {
     toast,
     confirm: question =>
-      new Promise(resolve =>
-        board.setState(({ questions, overlays }) => ({
+      new Promise(resolve => {
+        const { questions, overlays } = board.getState();
+        // A double tap asks twice before the dialog can cover its button.
+        if (
+          questions.some(
+            ({ question: { title, message } }) =>
+              title === question.title && message === question.message,
+          )
+        )
+          return resolve(false);
+        board.setState({
           questions: [
             ...questions,
             { id: newId(), question, over: overlays, resolve },
           ],
-        })),
-      ),
+        });
+      }),
     dropQuestions: () => {
       const { questions } = board.getState();
       board.setState({ questions: [] });
@@ -122,7 +132,10 @@ export function FeedbackProvider({
     AccessibilityInfo.announceForAccessibility(notice.message);
     const timer = setTimeout(
       () => board.setState({ notice: null }),
-      notice.action ? TOAST_WITH_ACTION_MS : TOAST_MS,
+      Math.max(
+        notice.action ? TOAST_WITH_ACTION_MS : TOAST_MS,
+        notice.message.length * READING_MS_PER_CHARACTER,
+      ),
     );
     return () => clearTimeout(timer);
   }, [board, notice, covering]);

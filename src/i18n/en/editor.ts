@@ -5,7 +5,7 @@ export default {
   category: 'Category: {{name}}',
   status: { pending: 'Saving…', saved: 'Saved', failed: 'Not saved' },
   saveFailed: "Couldn't save – your changes are kept while the app is open",
-  unlisted: 'Not saved yet. It is kept while the app is open.',
+  unlisted: 'Kept only while the app is open',
   missing: 'Note no longer exists',
   unreadable: "Couldn't open this note",
   unreadableHint: 'Nothing in it has been changed.',
