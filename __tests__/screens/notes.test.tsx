@@ -196,6 +196,7 @@ describe('a selection', () => {
       await end();
       expect(screen.queryByText(/selected/)).toBeNull();
     }
+    await tap('Clear search');
     expect(services.backButton.press()).toBe(false);
   });
 
