@@ -1,7 +1,10 @@
 type Load = () => Promise<{ default: object }>;
 
 /** English is built in. Each of these is loaded only on a phone that is set to it. */
-export const TRANSLATIONS: Readonly<Record<string, Load>> = {};
+export const TRANSLATIONS: Readonly<Record<string, Load>> = {
+  ar: () => import('./translations/ar'),
+  de: () => import('./translations/de'),
+};
 
 const TRADITIONAL_CHINESE = /^zh-(Hant|TW|HK|MO)\b/;
 
