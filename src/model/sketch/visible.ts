@@ -50,7 +50,8 @@ function keepWhere(trace: Trace, matters: (tip: Point) => boolean): Trace {
         start = null;
       }
     }
-    if (start !== null) curves.push(partOf(curve, start, 1));
+    if (start === 0) curves.push(curve);
+    else if (start !== null) curves.push(partOf(curve, start, 1));
   }
   return { ...trace, curves };
 }
