@@ -1,10 +1,12 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type TextStyle } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type TextProps, type TextStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
 import { MarkedText } from '../../../components/MarkedText';
 import type { Draft } from '../../../editing/Draft';
 import type { TextBody } from '../../../model/note';
+import { passagesOf, type Passage } from '../../../model/passages';
+import type { Hit } from '../../../model/search';
 import type { Find } from '../tools/useFind';
 
 /** One letter can match ten thousand times, and each mark is a span to lay out. */
@@ -29,32 +31,85 @@ export function SearchedText({
   style,
 }: Props): ReactElement {
   const text = useStore(draft.state, state => state.body.text);
-  const [top, setTop] = useState(0);
-  const current = matches[index];
+  const passages = passagesOf(text);
+  const marked = matches.slice(
+    Math.max(0, index - MARKS_EACH_SIDE),
+    index + MARKS_EACH_SIDE,
+  );
   return (
-    <View onLayout={event => setTop(event.nativeEvent.layout.y)}>
-      {current && (
+    <>
+      {passages.map((passage, position) => (
+        <SearchedPassage
+          key={passage.start}
+          passage={passage}
+          whole={text}
+          marked={marked}
+          current={matches[index]}
+          onScrollTo={onScrollTo}
+          onPress={onPress}
+          style={[
+            style,
+            position > 0 && styles.joinedAbove,
+            position < passages.length - 1 && styles.joinedBelow,
+          ]}
+        />
+      ))}
+    </>
+  );
+}
+
+interface PassageProps extends Pick<Props, 'onScrollTo' | 'onPress'> {
+  passage: Passage;
+  whole: string;
+  marked: readonly Hit[];
+  current: Hit | undefined;
+  style: TextProps['style'];
+}
+
+/** A changed mark lays out all of its `Text` again, so a long note has many. */
+function SearchedPassage({
+  passage: { start, text },
+  whole,
+  marked,
+  current,
+  onScrollTo,
+  onPress,
+  style,
+}: PassageProps): ReactElement {
+  const topRef = useRef(0);
+  const isHere = (hit: Hit) =>
+    hit.start >= start && hit.start <= start + text.length;
+  const hits = marked
+    .filter(isHere)
+    .map(hit => ({ start: hit.start - start, end: hit.end - start }));
+  return (
+    <View
+      onLayout={event => {
+        topRef.current = event.nativeEvent.layout.y;
+      }}
+    >
+      {current && isHere(current) && (
         // A span reports no position, but the text up to it is as tall as the span is far down.
         <AppText
           key={current.end}
           aria-hidden
           variant="note"
           onLayout={({ nativeEvent: { layout } }) =>
-            onScrollTo(Math.max(0, top + layout.height - MATCH_FROM_TOP))
+            onScrollTo(
+              Math.max(0, topRef.current + layout.height - MATCH_FROM_TOP),
+            )
           }
-          style={[style, styles.ruler]}
+          style={[style, styles.joinedBelow, styles.ruler]}
         >
-          {text.slice(0, current.end)}
+          {text.slice(0, current.end - start)}
         </AppText>
       )}
       <MarkedText
         variant="note"
         text={text}
-        hits={matches.slice(
-          Math.max(0, index - MARKS_EACH_SIDE),
-          index + MARKS_EACH_SIDE,
-        )}
-        isFaint={hit => hit !== current}
+        plain={whole}
+        hits={hits}
+        isFaint={hit => start + hit.start !== current?.start}
         onPress={onPress}
         style={style}
       />
@@ -63,10 +118,11 @@ export function SearchedText({
 }
 
 const styles = StyleSheet.create({
+  joinedAbove: { paddingTop: 0 },
+  joinedBelow: { paddingBottom: 0 },
   ruler: {
     position: 'absolute',
     width: '100%',
-    paddingBottom: 0,
     opacity: 0,
     pointerEvents: 'none',
   },
