@@ -44,6 +44,8 @@ export default defineConfig(
         'error',
         { considerDefaultExhaustiveForUnions: true },
       ],
+      // Flags syntax that would make React Compiler skip a component.
+      'react-hooks/todo': 'error',
       // Ports and capabilities are objects of closures, which have no `this` to lose.
       '@typescript-eslint/unbound-method': 'off',
     },
