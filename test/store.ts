@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { openStore } from '../src/store/open';
 import { createFakeClock } from './fakes/clock';
+import { createFakeLifecycle } from './fakes/lifecycle';
 import { createNodeSealer } from './fakes/sealer';
 import { createNodeSql } from './fakes/sql';
 import { makeFolder, removeFolder } from './folder';
@@ -18,6 +19,7 @@ export async function openTestStore(folder = makeFolder()) {
     ...parts,
     store,
     folder,
+    lifecycle: createFakeLifecycle(),
     /** Every file's bytes, one character each. */
     bytes: () =>
       readdirSync(folder)

@@ -40,6 +40,18 @@ test('a deletion is scrubbed once, after five idle seconds', async () => {
   expect(scrubs()).toBe(1);
 });
 
+test('leaving the app scrubs at once, unless an editor is open', async () => {
+  await rig.store.notes.remove([note.id]);
+  busy = true;
+  rig.lifecycle.go('background');
+  await pass(0);
+  expect(scrubs()).toBe(0);
+  busy = false;
+  rig.lifecycle.go('background');
+  await pass(0);
+  expect(scrubs()).toBe(1);
+});
+
 test('it waits while an editor is open, and while someone searches', async () => {
   await rig.store.notes.remove([note.id]);
   busy = true;

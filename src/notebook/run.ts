@@ -29,6 +29,7 @@ export function runNotebook({
     startScrubbing({
       store,
       clock,
+      lifecycle,
       busy: () => drafts.anyOpen() || gate.isLocked(),
     }),
   ];
