@@ -23,6 +23,8 @@ export interface ClipVault {
   /** Takes a playable file of the audio folder, and returns the name that the note stores. */
   keep(noteId: string, recordedFile: string): Promise<string>;
   borrow(noteId: string, file: string): Promise<BorrowedClip>;
+  /** Writes the same sound under another name, sealed if that name says so. Throws `LockClosed` or `SealBroken`. */
+  copy(file: string, name: string): Promise<void>;
   /** The playable bytes, with no copy on the disk. Null when the file is missing. Throws `LockClosed` or `SealBroken`. */
   read(noteId: string, file: string): Promise<ClipStream | null>;
   /** For a locked note, which need not exist yet: the name that it stores, and the sink for the playable bytes. */
@@ -46,6 +48,7 @@ export function createPlainVault(files: PrivateFiles): ClipVault {
         extension: extensionOf(file),
         release: () => Promise.resolve(),
       }),
+    copy: (file, name) => files.copy(clipPath(file), clipPath(name)),
     async read(_noteId, file) {
       const size = await files.size(clipPath(file));
       if (size === null) return null;

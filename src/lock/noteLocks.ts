@@ -63,7 +63,7 @@ async function setLocked(
   const file = nameForCopy(clip.file);
   await store.clips.begin({ file, noteId: SPARE_COPY });
   try {
-    await vault.convert(clip.file, file);
+    await vault.copy(clip.file, file);
     await store.notes.setLocked(id, locked, { ...clip, file });
   } catch (error) {
     await Promise.allSettled([removeSpare(needs, file)]);

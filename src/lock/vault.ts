@@ -19,8 +19,6 @@ import {
 } from './sealedClip';
 
 export interface SealingVault extends ClipVault {
-  /** Writes a sealed copy of a plain clip, or a plain copy of a sealed one. It appears whole or not at all. */
-  convert(file: string, copy: string): Promise<void>;
   /** Deletes every playable copy that is still on loan. */
   removeCopies(): Promise<void>;
 }
@@ -40,15 +38,17 @@ export function createSealingVault(needs: Needs): SealingVault {
     copies.delete(path);
   }
 
-  async function temporaryCopy(file: string): Promise<string> {
-    const path = `${TEMP_FOLDER}/${nameForCopy(file)}`;
+  /** The sound of `file` in a temporary file, as a clip called `name` would hold it. */
+  async function temporaryCopy(file: string, name: string): Promise<string> {
+    const path = `${TEMP_FOLDER}/${newId()}.${extensionOf(name)}`;
     const source = await fileSource(files, clipPath(file));
     const sink = fileSink(files, path);
     copies.add(path);
     try {
-      await (isSealed(file)
-        ? pipe(await openClip(needs, source), sink)
-        : pipe(source, sealClip(needs, sink)));
+      await pipe(
+        isSealed(file) ? await openClip(needs, source) : source,
+        isSealed(name) ? sealClip(needs, sink) : sink,
+      );
     } catch (error) {
       await Promise.allSettled([removeCopy(path)]);
       throw error;
@@ -56,28 +56,30 @@ export function createSealingVault(needs: Needs): SealingVault {
     return path;
   }
 
-  async function convert(file: string, copy: string): Promise<void> {
-    const path = await temporaryCopy(file);
+  /** A copy that is sealed or unsealed on the way appears whole or not at all. */
+  async function copy(file: string, name: string): Promise<void> {
+    if (!isSealed(file) && !isSealed(name)) return plain.copy(file, name);
+    const path = await temporaryCopy(file, name);
     try {
-      await files.move(path, clipPath(copy));
+      await files.move(path, clipPath(name));
     } finally {
       await Promise.allSettled([removeCopy(path)]);
     }
   }
 
   return {
-    convert,
+    copy,
     async keep(noteId, file) {
       const [note] = await notes.heads([noteId]);
       if (!note?.locked || isSealed(file)) return file;
       // Needs no write to the database, which may be full: recovery finds the sealed file by its name.
-      await convert(file, sealedName(file));
+      await copy(file, sealedName(file));
       await Promise.allSettled([files.remove(clipPath(file))]);
       return sealedName(file);
     },
     async borrow(noteId, file) {
       if (!isSealed(file)) return plain.borrow(noteId, file);
-      const path = await temporaryCopy(file);
+      const path = await temporaryCopy(file, plainName(file));
       const release = () => removeCopy(path);
       return { path, extension: extensionOf(path), release };
     },
