@@ -6,10 +6,10 @@ export default {
   play: 'Play',
   position: 'Playback position',
   positionOf: '{{position}} of {{duration}}',
-  skipBack_one: 'Skip back {{count}} second',
-  skipBack_other: 'Skip back {{count}} seconds',
-  skipForward_one: 'Skip forward {{count}} second',
-  skipForward_other: 'Skip forward {{count}} seconds',
+  skipBack_one: 'Skip back {{count, number}} second',
+  skipBack_other: 'Skip back {{count, number}} seconds',
+  skipForward_one: 'Skip forward {{count, number}} second',
+  skipForward_other: 'Skip forward {{count, number}} seconds',
   speed: '{{speed}}×',
   speedName: 'Speed {{speed}}×',
   phase: {
@@ -39,9 +39,9 @@ export default {
   },
   stopped: {
     title: 'Recording stopped',
-    limitToast: 'Recording stopped at the {{minutes}}-minute limit',
+    limitToast: 'Recording stopped at the {{minutes, number}}-minute limit',
     limit:
-      'A recording can last up to {{minutes}} minutes. All of it has been kept.',
+      'A recording can last up to {{minutes, number}} minutes. All of it has been kept.',
     background:
       'Privacy Notes records only while it is on the screen. What you recorded until then has been kept.',
     call: 'A call or another app interrupted it. What you recorded until then has been kept.',
@@ -66,7 +66,7 @@ export default {
     title_other: 'Recordings recovered',
     message_one: "A recording that hadn't been saved is now in your notes.",
     message_other:
-      "{{count}} recordings that hadn't been saved are now in your notes.",
+      "{{count, number}} recordings that hadn't been saved are now in your notes.",
     show: 'Show',
   },
   recoveredTitle: 'Recovered recording',

@@ -61,8 +61,8 @@ export default {
     openDetail: 'It closes after a minute in the background.',
     closed: 'The lock is closed',
     closedDetail: 'Locked notes ask for your passphrase.',
-    count_one: '{{count}} locked note',
-    count_other: '{{count}} locked notes',
+    count_one: '{{count, number}} locked note',
+    count_other: '{{count, number}} locked notes',
     countDetail:
       'Choose "Lock note" in the menu of a note. Its content is encrypted, but its title, category and dates are not.',
   },
@@ -90,14 +90,15 @@ export default {
     action_other: 'Lock notes',
     progress: 'Locking notes',
     done_one: 'Note locked. Its title stays visible.',
-    done_other: '{{count}} notes locked. Their titles stay visible.',
+    done_other: '{{count, number}} notes locked. Their titles stay visible.',
   },
   unlock: {
     action_one: 'Unlock note',
     action_other: 'Unlock notes',
     progress: 'Unlocking notes',
     done_one: 'Note unlocked. It is no longer encrypted.',
-    done_other: '{{count}} notes unlocked. They are no longer encrypted.',
+    done_other:
+      '{{count, number}} notes unlocked. They are no longer encrypted.',
   },
   damaged: {
     title: 'This locked note is damaged',
