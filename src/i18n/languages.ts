@@ -4,6 +4,13 @@ type Load = () => Promise<{ default: object }>;
 export const TRANSLATIONS: Readonly<Record<string, Load>> = {
   ar: () => import('./translations/ar'),
   de: () => import('./translations/de'),
+  es: () => import('./translations/es'),
+  fr: () => import('./translations/fr'),
+  it: () => import('./translations/it'),
+  ja: () => import('./translations/ja'),
+  pt: () => import('./translations/pt'),
+  ru: () => import('./translations/ru'),
+  zh: () => import('./translations/zh'),
 };
 
 const TRADITIONAL_CHINESE = /^zh-(Hant|TW|HK|MO)\b/;

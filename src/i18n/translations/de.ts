@@ -225,8 +225,7 @@ export default {
     },
     saveFailed:
       'Speichern nicht möglich – deine Änderungen bleiben erhalten, solange die App geöffnet ist',
-    unlisted:
-      'Noch nicht gespeichert. Bleibt erhalten, solange die App geöffnet ist.',
+    unlisted: 'Bleibt nur erhalten, solange die App geöffnet ist',
     missing: 'Die Notiz existiert nicht mehr',
     unreadable: 'Diese Notiz konnte nicht geöffnet werden',
     unreadableHint: 'An ihr wurde nichts geändert.',
@@ -798,7 +797,7 @@ export default {
       message:
         'Gib den Code ein, den du beim Einrichten der Sperre notiert hast. Großschreibung und Leerzeichen spielen keine Rolle.',
       length:
-        'Ein Wiederherstellungscode hat {{length}} Zeichen. Du hast {{typed, number}} eingegeben.',
+        'Ein Wiederherstellungscode hat {{length}} Zeichen. Du hast {{typed}} eingegeben.',
       wrong: 'Falscher Wiederherstellungscode. Es wurde nichts geändert.',
       keyDamaged:
         'Der Schlüssel zu diesem Code ist beschädigt. Versuche es mit deiner Passphrase.',

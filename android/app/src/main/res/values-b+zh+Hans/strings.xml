@@ -4,8 +4,8 @@
     <string name="shortcut_text_long">新建文本笔记</string>
     <string name="shortcut_checklist">清单</string>
     <string name="shortcut_checklist_long">新建清单</string>
-    <string name="shortcut_audio">录音</string>
-    <string name="shortcut_audio_long">新建录音笔记</string>
-    <string name="shortcut_sketch">草图</string>
-    <string name="shortcut_sketch_long">新建草图</string>
+    <string name="shortcut_audio">语音</string>
+    <string name="shortcut_audio_long">新建语音笔记</string>
+    <string name="shortcut_sketch">涂鸦</string>
+    <string name="shortcut_sketch_long">新建涂鸦</string>
 </resources>
