@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './fixtures';
+import type { Folder } from './folder';
 import { enterPassphrase, setUpLock } from './lock';
 import type { Phone } from './phone';
 import {
@@ -12,11 +13,25 @@ import {
   startNote,
 } from './steps';
 
+const BACKUP_PASSPHRASE = 'correct horse battery';
+
 const openTab = (page: Page, name: string) =>
   page.getByRole('tab', { name }).click();
 
+async function bringIn(page: Page, name: string, buffer: Buffer) {
+  await openTab(page, 'Settings');
+  await page.getByRole('button', { name: /^Restore or import/ }).click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose files').click();
+  const file = { name, buffer, mimeType: 'application/octet-stream' };
+  await (await chooser).setFiles(file);
+}
+
 /** Every feature, in order. Each step starts and ends on the list of notes. */
-const TOUR: Record<string, (page: Page, phone: Phone) => Promise<void>> = {
+const TOUR: Record<
+  string,
+  (page: Page, phone: Phone, folder: Folder) => Promise<void>
+> = {
   async 'categories and settings'(page) {
     await openTab(page, 'Categories');
     await button(page, 'New category').click();
@@ -144,6 +159,30 @@ const TOUR: Record<string, (page: Page, phone: Phone) => Promise<void>> = {
     await goBack(page);
   },
 
+  async 'a backup and its restore'(page, _phone, folder) {
+    await openTab(page, 'Settings');
+    await page.getByRole('button', { name: /^Back up/ }).click();
+    for (const name of ['Passphrase', 'Repeat passphrase'])
+      await field(page, name).fill(BACKUP_PASSPHRASE);
+    await button(page, 'Continue').click();
+    await button(page, 'OK').click();
+    const backup = (await folder.names()).find(name => name.endsWith('.age'))!;
+    await bringIn(page, backup, await folder.bytes(backup));
+    await field(page, 'Passphrase').fill(BACKUP_PASSPHRASE);
+    await button(page, 'Continue').click();
+    await button(page, 'Restore').click();
+    await expect(page.getByText('No new notes')).toBeVisible();
+    await button(page, 'OK').click();
+  },
+
+  async 'an import'(page) {
+    await bringIn(page, 'Links.md', Buffer.from('![stamp](/stamp.png)'));
+    await button(page, 'Import 1 note').click();
+    await expect(page.getByText('Imported 1 note')).toBeVisible();
+    await goBack(page);
+    await openTab(page, 'Notes');
+  },
+
   async 'text shared from another app'(page, phone) {
     await phone.press('Share text');
     await expect(field(page, 'Title')).toHaveValue('Red lentil soup');
@@ -154,6 +193,7 @@ const TOUR: Record<string, (page: Page, phone: Phone) => Promise<void>> = {
 test('Acceptance check 12: every feature works offline, and nothing is requested', async ({
   page,
   phone,
+  folder,
   context,
 }) => {
   test.slow();
@@ -168,7 +208,7 @@ test('Acceptance check 12: every feature works offline, and nothing is requested
   await context.setOffline(true);
 
   for (const [name, step] of Object.entries(TOUR))
-    await test.step(name, () => step(page, phone));
+    await test.step(name, () => step(page, phone, folder));
 
   expect(requests.filter(url => !/^(blob|data):/.test(url))).toEqual([]);
 });
