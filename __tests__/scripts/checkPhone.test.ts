@@ -98,8 +98,8 @@ describe('the native projects', () => {
     ['names bool/mirrored', without(`${MAIN}/res/values/bools.xml`)],
     ['names .MainActivity', without(`${KOTLIN}/MainActivity.kt`)],
     [
-      'names .audio.AudioSessionPackage',
-      without(`${KOTLIN}/audio/AudioSessionPackage.kt`),
+      'names .edges.ScreenEdgesModule',
+      without(`${KOTLIN}/edges/ScreenEdgesModule.kt`),
     ],
     [
       'MainActivity.kt imports androidx.core.splashscreen,',
