@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addNotes, launchApp, restartApp, settle } from '../../test/app';
 import { playable } from '../../test/fakes/sound';
+import { finishPresenting } from '../../test/stack';
 
 const MICROPHONE_OFF =
   "Microphone access is off. Audio notes can't be recorded.";
@@ -142,6 +143,25 @@ test('the reason for a stop in the background waits to be read', async () => {
   await screen.findByText(/records only while it is on the screen/);
   await tap('OK');
   expect(seekBar()).toHaveAccessibilityValue({ max: 3 });
+});
+
+test("Android's notification prompt does not stop a recording", async () => {
+  const { alarms, lifecycle, record, pass } = await newAudioNote();
+  const prompt = jest.spyOn(alarms, 'requestAccess');
+  prompt.mockImplementation(async () => {
+    lifecycle.go('background');
+    alarms.state.setState({ prompts: 1 });
+    lifecycle.go('foreground');
+  });
+  await fireEvent.changeText(screen.getByLabelText('Title'), 'Lecture');
+  await record(3000);
+  await tap('Reminder');
+  await finishPresenting();
+  await tap('In 1 hour');
+  await tap('Save');
+  expect(alarms.armed()).toHaveLength(1);
+  await pass(2000);
+  expect(screen.getByText('0:05', { hidden: true })).toBeOnTheScreen();
 });
 
 test('a missing file is explained, and a recovered one is offered at launch', async () => {
