@@ -1,11 +1,12 @@
-import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { PlatformOSType } from 'react-native';
 import type { ReactNativeBlobUtil } from 'react-native-blob-util';
 import type * as FileAccess from 'react-native-file-access';
+import type * as Base64 from 'react-native-quick-base64';
 import { AUDIO_FOLDER, TEMP_FOLDER } from '../model/paths';
 import type { PrivateFiles } from '../ports/files';
 
 interface Libraries {
+  readonly base64: Pick<typeof Base64, 'fromByteArray' | 'toByteArray'>;
   readonly blobUtil: ReactNativeBlobUtil;
   readonly fileAccess: Pick<typeof FileAccess, 'FileSystem'>;
   readonly os: PlatformOSType;
@@ -17,6 +18,7 @@ export function privateFolder(blobUtil: ReactNativeBlobUtil): string {
 
 /** Also lays out the private folder and keeps it out of iCloud, at every launch. */
 export function createFiles({
+  base64,
   blobUtil,
   fileAccess: { FileSystem },
   os,
@@ -54,7 +56,7 @@ export function createFiles({
     },
     // Blob-util's own ranged reads have no back-pressure, or ignore errors.
     read: async (path, offset, length) =>
-      fromBase64(
+      base64.toByteArray(
         await FileSystem.readFileChunk(
           await locate(path),
           offset,
@@ -63,7 +65,11 @@ export function createFiles({
         ),
       ),
     async append(path, bytes) {
-      await fs.appendFile(await locate(path), toBase64(bytes), 'base64');
+      await fs.appendFile(
+        await locate(path),
+        base64.fromByteArray(bytes),
+        'base64',
+      );
     },
     async copy(from, to) {
       await fs.cp(await locate(from), await locate(to));

@@ -8,6 +8,7 @@ import * as fileAccess from 'react-native-file-access';
 import { createSound } from 'react-native-nitro-sound';
 import { NitroSQLite } from 'react-native-nitro-sqlite';
 import permissions from 'react-native-permissions';
+import * as base64 from 'react-native-quick-base64';
 import quickCrypto from 'react-native-quick-crypto';
 import { systemClock } from '../ports/clock';
 import type { Services } from '../ports/services';
@@ -45,7 +46,7 @@ export const services: Services = {
   clock: systemClock,
   crypto: createCrypto(quickCrypto),
   filePicker: createFilePicker({ picker, fileAccess, os, root }),
-  files: createFiles({ blobUtil, fileAccess, os }),
+  files: createFiles({ base64, blobUtil, fileAccess, os }),
   folders: createFolders({ picker, fileAccess, root }),
   lifecycle: createLifecycle(AppState),
   links: createLinks(Linking, AppState),

@@ -106,6 +106,10 @@ export function createFileLibraries(os) {
   };
 
   return {
+    base64: {
+      fromByteArray: bytes => Buffer.from(bytes).toString('base64'),
+      toByteArray: text => new Uint8Array(Buffer.from(text, 'base64')),
+    },
     os,
     excluded,
     grants,
