@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { writeLines } from '../../src/model/checklistLines';
 import { toChecklist } from '../../src/model/convert';
+import { DatabaseDamaged } from '../../src/store/errors';
 import { restartApp, settle } from '../../test/app';
 import {
   launchWith,
@@ -131,14 +132,20 @@ describe('every editor', () => {
     await sees(/No notes yet/);
   });
 
-  test('offers to retry a note that could not be read', async () => {
-    const { store } = await launchWith([textNote('Plan', 'milk')]);
-    jest.spyOn(store.notes, 'get').mockRejectedValueOnce(new Error('I/O'));
-    await pressRow('Plan');
-    await sees("Couldn't open this note");
-    await tap('Retry');
-    expect(valueOf('Note text')).toBe('milk');
-  });
+  test.each([
+    [new Error('I/O'), "Couldn't open this note"],
+    [new DatabaseDamaged(), /^The file that holds them is damaged/],
+  ])(
+    'explains a note that could not be read, and offers to retry (%#)',
+    async (error, words) => {
+      const { store } = await launchWith([textNote('Plan', 'milk')]);
+      jest.spyOn(store.notes, 'get').mockRejectedValueOnce(error);
+      await pressRow('Plan');
+      await sees(words);
+      await tap('Retry');
+      expect(valueOf('Note text')).toBe('milk');
+    },
+  );
 
   test('keeps an edit that the disk has no room for, until Retry stores it', async () => {
     const { services, pause, stored } = await open(textNote('Plan'));

@@ -8,6 +8,7 @@ import { useFeedback } from '../../context/feedback';
 import type { ScreenProps, StackRoutes } from '../../navigation/types';
 import { useOpenEditor } from '../../navigation/useOpenEditor';
 import { LockedNote, NoteGuard } from '../lock/LockedNote';
+import { DamagedFile } from '../startup/DamagedFile';
 import { EditorBody } from './EditorBody';
 import { useOpenDraft } from './useOpenDraft';
 
@@ -63,6 +64,7 @@ function Visit({ params, onRetry }: VisitProps): ReactElement {
           message={t('lock.damaged.message')}
         />
       )}
+      {opening === 'fileDamaged' && <DamagedFile onRetry={onRetry} />}
       {opening === 'failed' && (
         <EmptyState
           icon="warning"

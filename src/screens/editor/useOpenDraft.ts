@@ -3,8 +3,9 @@ import { useNotebook } from '../../context/notebook';
 import type { Draft } from '../../editing/Draft';
 import type { StackRoutes } from '../../navigation/types';
 import { LockClosed, SealBroken } from '../../ports/sealer';
+import { DatabaseDamaged } from '../../store/errors';
 
-type Refusal = 'locked' | 'damaged' | 'failed';
+type Refusal = 'locked' | 'damaged' | 'fileDamaged' | 'failed';
 type Opening = Draft | 'loading' | 'missing' | Refusal;
 
 /** Holds the note's draft for as long as the caller is mounted. */
@@ -39,5 +40,6 @@ export function useOpenDraft({
 
 function refusalFor(error: unknown): Refusal {
   if (error instanceof LockClosed) return 'locked';
+  if (error instanceof DatabaseDamaged) return 'fileDamaged';
   return error instanceof SealBroken ? 'damaged' : 'failed';
 }
