@@ -29,6 +29,8 @@ export default {
     title: 'Enter your passphrase',
     note: 'This note is locked',
     app: 'Privacy Notes is locked',
+    beforeExport:
+      'The file holds your notes, so exporting it needs your passphrase or your recovery code.',
     wrong: 'Wrong passphrase. Nothing was changed.',
     keyDamaged:
       "The lock's key for this passphrase is damaged. Try your recovery code.",

@@ -14,6 +14,14 @@ export default {
   widths: { thin: 'Thin', medium: 'Medium', thick: 'Thick' },
   eraser: 'Eraser',
   fit: 'Fit page',
+  view: {
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    left: 'Scroll left',
+    right: 'Scroll right',
+    up: 'Scroll up',
+    down: 'Scroll down',
+  },
   clear: 'Clear',
   clearTitle: 'Clear the sketch?',
   clearMessage:

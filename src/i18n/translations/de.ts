@@ -347,6 +347,14 @@ export default {
     },
     eraser: 'Radierer',
     fit: 'Seite einpassen',
+    view: {
+      zoomIn: 'Vergrößern',
+      zoomOut: 'Verkleinern',
+      left: 'Nach links scrollen',
+      right: 'Nach rechts scrollen',
+      up: 'Nach oben scrollen',
+      down: 'Nach unten scrollen',
+    },
     clear: 'Leeren',
     clearTitle: 'Skizze leeren?',
     clearMessage:
@@ -787,6 +795,8 @@ export default {
       title: 'Passphrase eingeben',
       note: 'Diese Notiz ist gesperrt',
       app: 'Privacy Notes ist gesperrt',
+      beforeExport:
+        'Die Datei enthält deine Notizen. Zum Exportieren brauchst du daher deine Passphrase oder deinen Wiederherstellungscode.',
       wrong: 'Falsche Passphrase. Es wurde nichts geändert.',
       keyDamaged:
         'Der Schlüssel zu dieser Passphrase ist beschädigt. Versuche es mit deinem Wiederherstellungscode.',

@@ -371,6 +371,14 @@ export default {
     },
     eraser: 'Borrador',
     fit: 'Ajustar página',
+    view: {
+      zoomIn: 'Ampliar',
+      zoomOut: 'Reducir',
+      left: 'Desplazar a la izquierda',
+      right: 'Desplazar a la derecha',
+      up: 'Desplazar hacia arriba',
+      down: 'Desplazar hacia abajo',
+    },
     clear: 'Borrar',
     clearTitle: '¿Borrar el dibujo?',
     clearMessage:
@@ -821,6 +829,8 @@ export default {
       title: 'Escribe tu frase de acceso',
       note: 'Esta nota está bloqueada',
       app: 'Privacy Notes está bloqueada',
+      beforeExport:
+        'El archivo contiene tus notas, así que para exportarlo necesitas tu frase de acceso o tu código de recuperación.',
       wrong: 'Frase de acceso incorrecta. No se cambió nada.',
       keyDamaged:
         'La clave asociada a esta frase de acceso está dañada. Prueba con tu código de recuperación.',

@@ -372,6 +372,14 @@ export default {
     },
     eraser: 'Gomme',
     fit: 'Ajuster la page',
+    view: {
+      zoomIn: 'Zoom avant',
+      zoomOut: 'Zoom arrière',
+      left: 'Faire défiler vers la gauche',
+      right: 'Faire défiler vers la droite',
+      up: 'Faire défiler vers le haut',
+      down: 'Faire défiler vers le bas',
+    },
     clear: 'Effacer',
     clearTitle: 'Effacer le croquis ?',
     clearMessage:
@@ -830,6 +838,8 @@ export default {
       title: 'Saisissez votre phrase secrète',
       note: 'Cette note est verrouillée',
       app: 'Privacy Notes est verrouillée',
+      beforeExport:
+        'Le fichier contient vos notes : pour l’exporter, il faut votre phrase secrète ou votre code de récupération.',
       wrong: 'Phrase secrète incorrecte. Rien n’a été modifié.',
       keyDamaged:
         'La clé associée à cette phrase secrète est endommagée. Essayez votre code de récupération.',

@@ -371,6 +371,14 @@ export default {
     },
     eraser: 'Gomma',
     fit: 'Adatta pagina',
+    view: {
+      zoomIn: 'Ingrandisci',
+      zoomOut: 'Riduci',
+      left: 'Scorri a sinistra',
+      right: 'Scorri a destra',
+      up: 'Scorri in alto',
+      down: 'Scorri in basso',
+    },
     clear: 'Cancella',
     clearTitle: 'Cancellare il disegno?',
     clearMessage:
@@ -817,6 +825,8 @@ export default {
       title: 'Inserisci la passphrase',
       note: 'Questa nota è bloccata',
       app: 'Privacy Notes è bloccata',
+      beforeExport:
+        'Il file contiene le tue note, quindi per esportarlo serve la passphrase o il codice di recupero.',
       wrong: 'Passphrase errata. Non è stato modificato nulla.',
       keyDamaged:
         'La chiave associata a questa passphrase è danneggiata. Prova il codice di recupero.',

@@ -371,6 +371,14 @@ export default {
     },
     eraser: 'Borracha',
     fit: 'Ajustar página',
+    view: {
+      zoomIn: 'Aumentar zoom',
+      zoomOut: 'Diminuir zoom',
+      left: 'Rolar para a esquerda',
+      right: 'Rolar para a direita',
+      up: 'Rolar para cima',
+      down: 'Rolar para baixo',
+    },
     clear: 'Limpar',
     clearTitle: 'Limpar o desenho?',
     clearMessage:
@@ -821,6 +829,8 @@ export default {
       title: 'Digite sua frase secreta',
       note: 'Esta nota está bloqueada',
       app: 'O Privacy Notes está bloqueado',
+      beforeExport:
+        'O arquivo contém suas notas, por isso a exportação exige sua frase secreta ou seu código de recuperação.',
       wrong: 'Frase secreta incorreta. Nada foi alterado.',
       keyDamaged:
         'A chave associada a esta frase secreta está danificada. Tente seu código de recuperação.',
