@@ -4,6 +4,7 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import { duplicateNote } from '../../src/editing/duplicate';
+import { readGuard } from '../../src/lock/guard';
 import { NotesDamaged } from '../../src/lock/noteLocks';
 import {
   groupsOf,
@@ -257,7 +258,7 @@ describe('the passphrase and the recovery code', () => {
   });
 
   test('the documented format opens with nothing but OpenSSL', async () => {
-    const rig = await setUp({ locked: [DIARY] });
+    const rig = await setUp({ locked: [DIARY, MEMO] });
     const open = (key, bytes, owner) => {
       const nonce = bytes.subarray(0, 12);
       const cipher = createDecipheriv('chacha20-poly1305', key, nonce);
@@ -276,6 +277,14 @@ describe('the passphrase and the recovery code', () => {
     const [{ body }] = await tamper(rig.phone, 'SELECT body FROM sealed');
     expect(JSON.parse(open(lockKey, Buffer.from(body), DIARY))).toEqual(
       SECRET_NOTES[0].body,
+    );
+
+    const clip = readFileSync(await rig.clipAt(MEMO));
+    const owner = `recording ${(await rig.body(MEMO)).clip.file}`;
+    const clipKey = open(lockKey, clip.subarray(0, 60), owner);
+    const first = Buffer.concat([Buffer.alloc(12), clip.subarray(60, 65_612)]);
+    expect(open(clipKey, first, '').equals(RECORDING.subarray(0, 65_536))).toBe(
+      true,
     );
   });
 
@@ -407,6 +416,36 @@ describe('tampering', () => {
       expect([await rig.clipAt(MEMO), tracesIn(rig.phone)]).toEqual([path, []]);
     },
   );
+});
+
+test("a recording that was swapped for another note's is refused", async () => {
+  const rig = await setUp({ locked: [MEMO] });
+  await duplicateNote(rig, MEMO, title => title);
+  const copy = (await rig.store.notes.lockedIds()).find(id => id !== MEMO);
+  writeFileSync(await rig.clipAt(MEMO), readFileSync(await rig.clipAt(copy)));
+  await expect(rig.sound(MEMO)).rejects.toThrow(SealBroken);
+  expect(await rig.sound(copy)).toContain('zqvoice');
+});
+
+test('the guard outside the database follows the lock, and a launch mends it', async () => {
+  const rig = await setUp({ locked: [] });
+  const admitted = async () => {
+    const guard = await readGuard(rig);
+    const secrets = [PASSPHRASE, OTHER, rig.code.toLowerCase()];
+    return guard && Promise.all(secrets.map(guard.admits));
+  };
+  expect(await admitted()).toBeNull();
+  await rig.lock.setGuardsApp(true);
+  expect(await admitted()).toEqual([true, false, true]);
+  await rig.lock.changePassphrase(OTHER);
+  expect(await admitted()).toEqual([false, true, true]);
+
+  writeFileSync(join(rig.phone.folder, 'guard.json'), '{"pass');
+  await rig.restart();
+  expect(await admitted()).toEqual([false, true, true]);
+  await rig.lock.open(OTHER);
+  await rig.lock.turnOff();
+  expect(await rig.files.size('guard.json')).toBeNull();
 });
 
 describe('the key', () => {
@@ -702,8 +741,11 @@ test('a set-up that fails or is abandoned leaves the lock off', async () => {
 
 test('a sealed file that no note holds waits for the key, and becomes a locked note', async () => {
   const rig = await setUp({ locked: [MEMO] });
-  const stray = join(rig.phone.folder, 'audio', 'stray.m4a.sealed');
-  writeFileSync(stray, readFileSync(await rig.clipAt(MEMO)));
+  const stray = await rig.clipAt(MEMO);
+  const bytes = readFileSync(stray);
+  await rig.store.notes.remove([MEMO]);
+  await idle();
+  writeFileSync(stray, bytes);
   await rig.restart();
   expect(rig.notices).toEqual([]);
   await rig.lock.open(PASSPHRASE);

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { restartApp, settle } from '../../test/app';
+import { launchApp, restartApp, settle } from '../../test/app';
 import {
   launchWith,
   pressRow,
@@ -366,4 +366,22 @@ describe('asking whenever the app opens', () => {
     expect(noteText()).toHaveDisplayValue('zqplain and more');
     expect(screen.queryByText(/Delete/)).toBeNull();
   });
+});
+
+test('a guarded notebook that will not open is exported only with the passphrase', async () => {
+  const { phone } = await launch({ guardsApp: true });
+  await tamper(phone, 'PRAGMA user_version = 999');
+  await screen.unmount();
+  await phone.kill();
+  await launchApp(phone);
+  await screen.findByText(/Update the app/);
+  const { folders } = phone.services;
+
+  await tap('Export the file');
+  await enter(OTHER);
+  shows('Wrong passphrase. Nothing was changed.');
+  expect(folders.names()).toEqual([]);
+  await enter();
+  await screen.findByText('The file was exported.');
+  expect(folders.names()).toContain('notes.db');
 });

@@ -1,22 +1,21 @@
+import type { ClipVault } from '../audio/vault';
 import { isBlank, newNote } from '../model/content';
 import { newId } from '../model/id';
 import { LIMITS } from '../model/limits';
-import { clipPath } from '../model/paths';
 import { lengthOf } from '../model/text';
 import type { Clock } from '../ports/clock';
-import type { PrivateFiles } from '../ports/files';
 import { NoteMissing } from '../store/errors';
 import type { NoteStore } from '../store/NoteStore';
 
 interface Needs {
   readonly store: Pick<NoteStore, 'notes' | 'clips'>;
-  readonly files: PrivateFiles;
+  readonly vault: Pick<ClipVault, 'copy'>;
   readonly clock: Clock;
 }
 
 /** The copy has no pin and no reminder. It keeps the old title where `retitle` would pass the limit. */
 export async function duplicateNote(
-  { store, files, clock }: Needs,
+  { store, vault, clock }: Needs,
   id: string,
   retitle: (title: string) => string,
 ): Promise<void> {
@@ -38,7 +37,7 @@ export async function duplicateNote(
   const file = newId() + clip.file.slice(clip.file.indexOf('.'));
   await store.clips.begin({ file, noteId: copy.id });
   try {
-    await files.copy(clipPath(clip.file), clipPath(file));
+    await vault.copy(clip.file, file);
     await store.notes.add([
       { ...copy, body: { ...body, clip: { ...clip, file } } },
     ]);

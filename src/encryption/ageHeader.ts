@@ -1,12 +1,11 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromString, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { DataDamaged, joinBytes, type ByteReader } from '../model/bytes';
+import { HIGHEST_WORK_FACTOR } from '../ports/crypto';
 
 const FAMILY = 'age-encryption.org/';
 export const AGE_VERSION = `${FAMILY}v1`;
 
-/** What the age command writes. It takes 256 MiB, and each step doubles that. */
-const HIGHEST_WORK_FACTOR = 18;
 const LONGEST_LINE = 2048;
 
 /** An age file of another version, for a key instead of a passphrase, or too costly for a phone. */

@@ -1,17 +1,15 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import * as v from 'valibot';
-import type { Crypto } from '../ports/crypto';
+import { HIGHEST_WORK_FACTOR, type Crypto } from '../ports/crypto';
 import { SealBroken, type Sealer } from '../ports/sealer';
 import { createSealer } from './keyring';
 
 const SALT_BYTES = 16;
 const OWNER = 'lock key';
-/** Any more would take more memory than a phone can give. */
-const HIGHEST_WORK_FACTOR = 18;
 
 const base64 = v.pipe(v.string(), v.base64());
-const slotSchema = v.object({
+export const slotSchema = v.object({
   workFactor: v.pipe(
     v.number(),
     v.integer(),

@@ -5,6 +5,7 @@ import type { Crypto } from '../ports/crypto';
 import type { Lifecycle } from '../ports/lifecycle';
 import { LockClosed, type Sealer } from '../ports/sealer';
 import { Absence } from './Absence';
+import { updateGuard } from './guard';
 import { KEY_BYTES } from './keyring';
 import { unwrapKey, wrapKey, type KeySlot } from './keySlot';
 import { Latch, type LatchNeeds, type LockState } from './Latch';
@@ -66,7 +67,7 @@ interface Needs extends LatchNeeds, NoteLockNeeds {
 }
 
 export async function loadLock(needs: Needs): Promise<Lock> {
-  const { clock, crypto, gate, keyring, reminders, store } = needs;
+  const { clock, crypto, files, gate, keyring, reminders, store } = needs;
   const memo = store.memo<Partial<StoredLock>>('lock');
   let stored = await memo.get().catch(onButDamaged);
   const state = createStore<LockState>(() => ({
@@ -78,10 +79,14 @@ export async function loadLock(needs: Needs): Promise<Lock> {
   const latch = new Latch(needs, state);
   const absence = new Absence(clock, () => void latch.close());
 
+  // The next launch puts right what fails here.
+  const copyToGuard = () => Promise.allSettled([updateGuard(files, stored)]);
+
   async function write(next: typeof stored): Promise<void> {
     // An old passphrase must find no old copy of the key in the file.
     await memo.overwrite(next);
     stored = next;
+    await copyToGuard();
     const guardsApp = next?.guardsApp === true;
     if (guardsApp === state.getState().guardsApp) return;
     state.setState({ guardsApp });
@@ -158,6 +163,7 @@ export async function loadLock(needs: Needs): Promise<Lock> {
     errand: task => absence.errand(task),
     onErrand: () => absence.onErrand,
     run(lifecycle) {
+      void gate.runExclusive(copyToGuard);
       const unsubscribe = lifecycle.subscribe(presence => {
         const inBackground = presence === 'background';
         if (inBackground) absence.begin();

@@ -9,12 +9,16 @@ import type { Crypto } from '../ports/crypto';
 import { SealBroken, type Sealer } from '../ports/sealer';
 import { KEY_BYTES, SEAL_OVERHEAD } from './keyring';
 
-const OWNER = 'recording key';
 const HEADER_BYTES = KEY_BYTES + SEAL_OVERHEAD;
 
 export interface ClipCipher {
   readonly crypto: Crypto;
   readonly sealer: Sealer;
+}
+
+/** A note's sealed body holds the name, so binding the clip to its name binds it to the note. */
+function ownerOf(file: string): string {
+  return `recording ${file}`;
 }
 
 export function playableSize(sealedSize: number): number {
@@ -24,10 +28,11 @@ export function playableSize(sealedSize: number): number {
 /** Each clip has a key of its own, which leads the file, sealed under the lock's. Throws `LockClosed`. */
 export function sealClip(
   { crypto, sealer }: ClipCipher,
+  file: string,
   sink: ByteSink,
 ): ByteSink {
   const key = crypto.random(KEY_BYTES);
-  let header: Uint8Array | null = sealer.seal(OWNER, key);
+  let header: Uint8Array | null = sealer.seal(ownerOf(file), key);
   return sealChunks(crypto, key, {
     async write(chunk) {
       if (header) await sink.write(header);
@@ -41,10 +46,11 @@ export function sealClip(
 /** Throws `LockClosed` or `SealBroken`, and the source throws the latter. */
 export async function openClip(
   { crypto, sealer }: ClipCipher,
+  file: string,
   sealed: ByteSource,
 ): Promise<ByteSource> {
   const reader = new ByteReader(sealed);
-  const key = sealer.open(OWNER, await reader.upTo(HEADER_BYTES));
+  const key = sealer.open(ownerOf(file), await reader.upTo(HEADER_BYTES));
   const next = openChunks(crypto, key, reader);
   return () =>
     next().catch((cause: unknown) => {

@@ -46,8 +46,8 @@ export function createSealingVault(needs: Needs): SealingVault {
     copies.add(path);
     try {
       await pipe(
-        isSealed(file) ? await openClip(needs, source) : source,
-        isSealed(name) ? sealClip(needs, sink) : sink,
+        isSealed(file) ? await openClip(needs, file, source) : source,
+        isSealed(name) ? sealClip(needs, name, sink) : sink,
       );
     } catch (error) {
       await Promise.allSettled([removeCopy(path)]);
@@ -89,12 +89,12 @@ export function createSealingVault(needs: Needs): SealingVault {
       return {
         size: playableSize(stored.size),
         extension: extensionOf(plainName(file)),
-        source: await openClip(needs, stored.source),
+        source: await openClip(needs, file, stored.source),
       };
     },
     seal: (_noteId, file, sink) => ({
       file: sealedName(file),
-      sink: sealClip(needs, sink),
+      sink: sealClip(needs, sealedName(file), sink),
     }),
     async removeCopies() {
       await Promise.allSettled([...copies].map(removeCopy));

@@ -1,5 +1,6 @@
 /** The layout of the app's private folder. */
 export const DATABASE_FILE = 'notes.db';
+export const GUARD_FILE = 'guard.json';
 export const AUDIO_FOLDER = 'audio';
 /** Emptied at every launch. */
 export const TEMP_FOLDER = 'tmp';

@@ -1,5 +1,7 @@
 export const NONCE_BYTES = 12;
 export const TAG_BYTES = 16;
+/** What the age command writes. It takes 256 MiB, and a phone cannot give twice that. */
+export const HIGHEST_WORK_FACTOR = 18;
 
 export interface Hasher {
   update(bytes: Uint8Array): Hasher;

@@ -10,7 +10,7 @@ import { useSteps, type NoteAction, type Target } from './target';
 
 export function useDuplicate(target: Target): NoteAction | null {
   const { t } = useTranslation();
-  const { store, services } = useNotebook();
+  const { store, vault, services } = useNotebook();
   const { toast } = useFeedback();
   const { finishRecording, whenStored, endSelection } = useSteps(target);
   const requireAccess = useRequireAccess();
@@ -18,7 +18,7 @@ export function useDuplicate(target: Target): NoteAction | null {
   if (id === undefined) return null;
   const run = async () => {
     if (!(await requireAccess([id]))) return;
-    await duplicateNote({ ...services, store }, id, title =>
+    await duplicateNote({ ...services, store, vault }, id, title =>
       t('actions.copyTitle', { title }),
     );
     toast(t('actions.duplicated'));

@@ -1,16 +1,19 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import type { Board } from '../../context/backup/board';
 import { useFeedback } from '../../context/feedback';
 import { exportDatabaseFiles } from '../../export/database';
+import { readGuard } from '../../lock/guard';
 import type { Services } from '../../ports/services';
 import {
   DatabaseDamaged,
   DatabaseTooNew,
   StorageFull,
 } from '../../store/errors';
+import { PromptSheet } from '../backup/PromptSheet';
 
 interface Props {
   services: Services;
@@ -25,8 +28,27 @@ export function OpenFailedScreen({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { attempt, toast } = useFeedback();
+  const [prompt, setPrompt] = useState<Board['prompt']>(null);
+
+  async function mayExport(): Promise<boolean> {
+    const guard = await readGuard(services);
+    if (!guard) return true;
+    const answer = await new Promise(answered =>
+      setPrompt({
+        title: t('lock.open.title'),
+        message: t('lock.open.beforeExport'),
+        check: async secret =>
+          (await guard.admits(secret)) ? undefined : t('lock.open.wrong'),
+        answered,
+      }),
+    );
+    setPrompt(null);
+    return answer !== null;
+  }
+
   const exportFile = () =>
     attempt(async () => {
+      if (!(await mayExport())) return;
       const written = await exportDatabaseFiles(services);
       toast(t(written ? 'startup.failed.exported' : 'export.noAccess'));
     });
@@ -44,6 +66,7 @@ export function OpenFailedScreen({
           onPress={() => void exportFile()}
         />
       </EmptyState>
+      {prompt && <PromptSheet prompt={prompt} />}
     </Screen>
   );
 }
