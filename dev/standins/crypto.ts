@@ -5,9 +5,9 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { randomBytes } from '@noble/hashes/utils.js';
 import type { Crypto } from '../../src/ports/crypto';
 
-/** The same primitives in JavaScript, with a work factor that JavaScript can bear. */
+/** The same primitives in JavaScript, at the phone's work factor, since a backup made here may hold real notes. */
 export const crypto: Crypto = {
-  workFactor: 12,
+  workFactor: 17,
   random: randomBytes,
   sha256: () => sha256.create(),
   hmac: (key, data) => hmac(sha256, key, data),
