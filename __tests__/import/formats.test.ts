@@ -535,7 +535,7 @@ describe('fitting our limits', () => {
       notes.map(note => [note.title.length, note.body.items.length]),
     ).toEqual([
       [120, 500],
-      [120, 4],
+      [120, 3],
     ]);
     expect(notes[0].category).toBe(label.slice(0, 40));
     expect(notes[0].body.items.slice(0, 3)).toEqual([
@@ -543,7 +543,9 @@ describe('fitting our limits', () => {
       { text: long.slice(0, 500), checked: true },
       { text: long.slice(500), checked: true },
     ]);
-    expect(notes[1].body.items.at(-1).text).toBe(`#all #${label}`);
+    expect(notes[1].body.items.at(-1).text).toBe(
+      `${listContent.at(-1).text} #all #${label}`,
+    );
   });
 
   test('a reminder that has passed and a date that cannot be true are dropped', async () => {
@@ -604,4 +606,61 @@ test('our own exports come back with the same text and ticks', async () => {
     }),
     { seed: 9, numRuns: 300 },
   );
+});
+
+test('labels and links leave a finished checklist finished', async () => {
+  const { notes } = await read({
+    'a.json': keepNote({
+      title: 'Tools',
+      listContent: [
+        { text: 'rake', isChecked: true },
+        { text: 'hoe', isChecked: true },
+        { text: ' ' },
+      ],
+      labels: [{ name: 'Garden' }, { name: 'Spring' }],
+      annotations: [{ url: 'https://example.com' }],
+    }),
+  });
+  expect(notes).toMatchObject([{ title: 'Tools', category: 'Garden' }]);
+  expect(notes[0].body.items).toEqual([
+    { text: 'rake', checked: true },
+    { text: 'hoe https://example.com #Spring', checked: true },
+  ]);
+});
+
+describe('recordings as encoders write them', () => {
+  const mp4 = Buffer.from(mp4Of()).toString('latin1');
+  const sound = '\0\0\0\nmdatla';
+  const indexFirst = mp4.replace(sound, '') + sound;
+  const tagged = frames =>
+    Buffer.concat([
+      Buffer.from('ID3\x04\0\0\0\0\x10\x01'),
+      Buffer.alloc(16 * 128 + 1),
+      Buffer.from(frames),
+    ]);
+
+  test('a tag or an index may come first, and a cut file is named', async () => {
+    const { gist, said } = await read({
+      'a.aac': tagged(ADTS),
+      'b.mp3': tagged([0xff, 0xfb, 0x90]),
+      'c.m4a': indexFirst,
+      'd.m4a': indexFirst.slice(0, -1),
+      'e.3gp': mp4.replace('M4A ', '3gp4'),
+    });
+    expect(gist).toEqual([
+      ['audio', 'a', 'aac'],
+      ['audio', 'c', 'm4a'],
+      ['audio', 'e', '3gp'],
+    ]);
+    expect(said).toEqual(['recording: b.mp3', 'damaged: d.m4a']);
+  });
+
+  test('one that Keep calls .3gp is found under its true extension', async () => {
+    const attachments = [{ filePath: '1f.2a.3gp', mimetype: 'audio/3gpp' }];
+    const { gist, said } = await read({
+      'a.json': keepNote({ title: 'Idea', textContent: '', attachments }),
+      '1f.2a.aac': ADTS,
+    });
+    expect([gist, said]).toEqual([[['audio', 'Idea', 'aac']], []]);
+  });
 });

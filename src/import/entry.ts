@@ -25,7 +25,7 @@ export function baseNameOf(name: string): string {
 }
 
 export function stemOf(name: string): string {
-  return baseNameOf(name).replace(/\.[a-z]\w{0,7}$/i, '');
+  return baseNameOf(name).replace(/\.([a-z]\w{0,7}|3gpp?)$/i, '');
 }
 
 export function isPicture(nameOrType: string): boolean {

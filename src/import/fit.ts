@@ -49,7 +49,7 @@ export function fit(note: FoundNote): Fitted {
     );
     return { title, category, bodies };
   }
-  const items = [...lead.map(openItem), ...body, ...tail.map(openItem)];
+  const items = [...lead.map(openItem), ...endingIn(tail, body)];
   return { title, category, bodies: splitList(items) };
 }
 
@@ -94,6 +94,14 @@ function asCategory(name: string): string | null {
     if (error instanceof InvalidCategoryName) return null;
     throw error;
   }
+}
+
+/** An item of their own would be one more thing to tick off. */
+function endingIn(tail: readonly string[], lines: readonly Line[]): Line[] {
+  const items = lines.filter(({ text }) => !isBlank(text));
+  const last = items.pop() ?? openItem('');
+  const text = [last.text, ...tail].filter(Boolean).join(' ');
+  return [...items, { ...last, text }];
 }
 
 function openItem(text: string): Line {
