@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { screen } from '@testing-library/react-native';
@@ -13,7 +14,8 @@ import {
   takeout,
   zipOf,
 } from '../../test/import/samples';
-import { launchWith, tap, textNote, titles } from '../../test/lists';
+import { launchWith, tap, textNote, titles, type } from '../../test/lists';
+import { PASSPHRASE } from '../../test/lock';
 
 const SLOW = { timeout: 20_000 };
 const see = (text: string | RegExp) => screen.findByText(text, {}, SLOW);
@@ -77,10 +79,32 @@ test('shows what was found and left out, and writes only when told to', async ()
   expect(titles()).toEqual(['Seeds', 'Tools']);
 });
 
-test('a second import adds nothing, even after edits, but takes a file that has changed', async () => {
-  const { choose, stored, store, services } = await openImport([], {
-    keepDeleted: true,
+async function editNote({ stored, store, services }, title) {
+  const { id } = (await stored()).find(note => note.title === title);
+  const before = await store.notes.get(id);
+  await settle(() => services.clock.advance(1000));
+  await settle(() =>
+    store.notes.save({ id, before, after: textNote(title, 'mine') }),
+  );
+}
+
+async function lockAll({ stored, lock }) {
+  const ids = (await stored()).map(note => note.id);
+  await settle(async () => {
+    await (await lock.prepare(PASSPHRASE)).turnOn();
+    await lock.setLocked(ids, true);
+    await lock.close();
   });
+}
+
+async function textsIn({ stored, store }) {
+  const notes = (await stored()).map(({ id }) => store.notes.get(id));
+  return (await Promise.all(notes)).map(note => note.body.text);
+}
+
+test('a second import adds nothing, even after edits, but takes a file that has changed', async () => {
+  const app = await openImport([], { keepDeleted: true });
+  const { choose, stored } = app;
   const twin = JSON.stringify(keepNote({ textContent: 'same' }));
   const files = {
     'takeout.zip': zipOf(takeout()),
@@ -93,14 +117,7 @@ test('a second import adds nothing, even after edits, but takes a file that has 
   await see('Of these, in the trash');
   await accept('8 notes');
 
-  await settle(() => services.clock.advance(1000));
-  for (const { id, title } of await stored()) {
-    if (title !== 'Seeds' && title !== 'Plan') continue;
-    const before = await store.notes.get(id);
-    await settle(() =>
-      store.notes.save({ id, before, after: textNote('Mine', 'now') }),
-    );
-  }
+  await editNote(app, 'Seeds');
   await choose(files);
   await see('You already have these 8 notes.');
   expect(await stored()).toHaveLength(8);
@@ -111,19 +128,48 @@ test('a second import adds nothing, even after edits, but takes a file that has 
   await see('Nothing new to import');
 });
 
-test('a note that was locked since does not come back in plain', async () => {
-  const { choose, stored, lock } = await openImport();
-  await choose({ 'Door.txt': '1234' });
-  await accept('1 note');
-  const [{ id }] = await stored();
-  await settle(async () => {
-    await (await lock.prepare('a long passphrase')).turnOn();
-    await lock.setLocked([id], true);
-    await lock.close();
-  });
-  await choose({ 'Door.txt': '1234' });
+test.each([
+  ['no date', ''],
+  ['a date that was typed', '---\nupdated: 2024-01-02\n---\n'],
+])(
+  'a file with %s that changed to the same length is not lost to an edit here',
+  async (_, top) => {
+    const app = await openImport();
+    await app.choose({ 'Door.md': `${top}1234` });
+    await accept('1 note');
+    await editNote(app, 'Door');
+    await app.choose({ 'Door.md': `${top}5678` });
+    await accept('1 note');
+    await app.choose({ 'Door.md': `${top}5678` });
+    await see('You already have this note.');
+    expect(await textsIn(app)).toEqual(['mine', '5678']);
+  },
+);
+
+test('a note that was locked since does not come back in plain, nor does its next version', async () => {
+  const app = await openImport();
+  const { choose, stored, services } = app;
+  const dated = { 'a.json': JSON.stringify(keepNote({ textContent: 'key' })) };
+  await choose({ ...dated, 'Door.txt': '1234' });
+  await accept('2 notes');
+  await lockAll(app);
+  await settle(() => services.clock.advance(1000));
+  await choose(dated);
   await see('You already have this note.');
-  expect(await stored()).toMatchObject([{ id, locked: true }]);
+
+  await choose({ 'Door.txt': '5678' });
+  await see('Enter your passphrase');
+  await type('Passphrase', PASSPHRASE);
+  await tap('Continue');
+  await accept('1 note');
+  for (const code of ['1234', '5678']) {
+    await settle(() => services.clock.advance(1000));
+    await choose({ 'Door.txt': code });
+    await see('You already have this note.');
+  }
+  expect(await textsIn(app)).toEqual(['key', '1234', '5678']);
+  expect((await stored()).filter(note => !note.locked)).toEqual([]);
+  app.expectTidy();
 });
 
 test('finding nothing is not called success', async () => {
@@ -255,6 +301,38 @@ test('our own backup is restored, whatever its name', async () => {
   await see('OK');
   await tap('OK');
   await see('Kept');
+  expectTidy();
+});
+
+test.each([
+  ['its folder, gzipped', ['-z', 'privacy-notes']],
+  [
+    'its files, in the order of their names',
+    [
+      'backup.json',
+      'categories.json',
+      'notes',
+      'settings.json',
+      'SHA256SUMS',
+    ].map(name => `privacy-notes/${name}`),
+  ],
+  ['the inside of its folder', ['-C', 'privacy-notes', '.']],
+])('a backup that was packed again as %s is restored', async (_, contents) => {
+  const { choose, backups, services, store, ids, phone, expectTidy } =
+    await openImport([textNote('Kept', 'safe')]);
+  const folder = await services.folders.choose();
+  await settle(() => backups.backUp({ folder, passphrase: null }));
+  await settle(() => store.notes.remove(ids));
+  const [input] = services.folders.contents.values();
+  const cwd = phone.folder;
+  execFileSync('tar', ['-xf', '-'], { cwd, input });
+
+  await choose({ a: execFileSync('tar', ['-cf', '-', ...contents], { cwd }) });
+  await see('Restore this backup?');
+  await tap('Restore');
+  await see('Restored 1 note');
+  await tap('OK');
+  expect((await store.notes.get(ids[0])).body.text).toBe('safe');
   expectTidy();
 });
 

@@ -1,5 +1,5 @@
 import { decryptFrom, unwrapFileKey } from '../encryption/age';
-import { isAge } from '../encryption/ageHeader';
+import { AgeUnsupported, isAge } from '../encryption/ageHeader';
 import { ByteReader, type ByteSource } from '../model/bytes';
 import type { Settings } from '../model/settings';
 import { ArchiveReader, type Receiver } from './ArchiveReader';
@@ -8,7 +8,7 @@ import { fileSource, type Watch } from './fileStreams';
 import { isBackup } from './format';
 import type { Needs } from './needs';
 import type { Summary } from './schemas';
-import { BLOCK } from './tar/header';
+import { BLOCK, isTar } from './tar/header';
 
 type Parts = Pick<Needs, 'crypto' | 'files'>;
 
@@ -51,8 +51,12 @@ export async function openWithKey(
     return fileKey ? decryptFrom(crypto, fileKey, source) : source;
   }
 
-  if (fileKey && !isBackup(await startOf(await archive()))) {
-    throw new NotABackup('Something else was encrypted');
+  const start = fileKey && (await startOf(await archive()));
+  if (start && !isBackup(start)) {
+    // Putting its entries in order would take a decrypted copy on the disk.
+    throw isTar(start)
+      ? new AgeUnsupported("Another program's tar was encrypted")
+      : new NotABackup('Something else was encrypted');
   }
   return {
     summary: await new ArchiveReader(crypto, await archive()).summary(),

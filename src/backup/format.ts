@@ -1,5 +1,5 @@
 import { isAge } from '../encryption/ageHeader';
-import { textUpToNul } from './tar/header';
+import { isOwnHeader, isTar, textUpToNul } from './tar/header';
 
 export const FORMAT = 'privacy-notes-backup';
 export const VERSION = 1;
@@ -25,8 +25,10 @@ export const LARGEST_JSON = 16 * 1024 * 1024;
 
 /** Goes by a file's first 512 bytes. Any age file counts, since nothing more shows without its passphrase. */
 export function isBackup(start: Uint8Array): boolean {
+  if (isAge(start)) return true;
+  const name = textUpToNul(start.subarray(0, 100));
+  // Another program's tar may start with the same entry, and have the rest in any order.
   return (
-    isAge(start) ||
-    textUpToNul(start.subarray(0, 100)) === ROOT + ENTRIES.summary
+    name === ROOT + ENTRIES.summary && (!isTar(start) || isOwnHeader(start))
   );
 }

@@ -6,6 +6,7 @@ import { Refused } from '../import/remarks';
 import { reasonText } from '../import/wording';
 import { CATEGORY_COLORS } from '../theme';
 import { useBackup } from './backup';
+import { useRequireLock } from './lock';
 import { useNotebook } from './notebook';
 
 export type ImportStep =
@@ -35,6 +36,7 @@ export function useImport(shown: boolean): Importing {
   const { t } = useTranslation();
   const { services, importer, lock } = useNotebook();
   const { restore } = useBackup();
+  const openLock = useRequireLock();
   const [step, setStep] = useState(START);
   const stopperRef = useRef<AbortController>(null);
 
@@ -56,6 +58,7 @@ export function useImport(shown: boolean): Importing {
     return importer({
       picked,
       signal,
+      openLock,
       colors: COLORS,
       onProgress: share => setStep({ kind: 'reading', share }),
       restore(path) {

@@ -1,3 +1,4 @@
+import { Cancelled } from '../backup/fileStreams';
 import type { Staging } from '../backup/staging/staging';
 import { newItem } from '../model/checklistTyping';
 import { newNote } from '../model/content';
@@ -16,6 +17,7 @@ interface Parts {
   readonly colors: readonly string[];
   readonly keepDeleted: boolean;
   readonly now: number;
+  readonly openLock: () => Promise<boolean>;
 }
 
 /** Turns read notes into our own, and stages them. */
@@ -28,7 +30,7 @@ export class Intake {
   constructor(private readonly parts: Parts) {}
 
   async take(read: ReadNote): Promise<void> {
-    const { staging, origins, keepDeleted, now } = this.parts;
+    const { staging, origins, keepDeleted, now, openLock } = this.parts;
     const { name, title, pinned, archived, reminder, trashed } = read;
     const id = origins.idFor(read);
     if (id === null) {
@@ -41,6 +43,9 @@ export class Intake {
       const key = unwanted ? 'trashed' : 'recording';
       this.remarks.push({ name, reason: { key } });
       return;
+    }
+    if (origins.isLocked(id) && !(await openLock())) {
+      throw new Cancelled('The lock stayed closed');
     }
     await staging.add(
       newNote(

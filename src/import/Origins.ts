@@ -1,6 +1,5 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { digestOf } from '../backup/digest';
-import { newId } from '../model/id';
 import type { NoteHead } from '../model/note';
 import type { Crypto } from '../ports/crypto';
 import type { ReadNote } from './Reading';
@@ -22,7 +21,10 @@ export class Origins {
     this.stored = new Map(stored.map(head => [head.id, head]));
   }
 
-  /** Null when the note came in before, and has been edited or locked since. */
+  /**
+   * Null when this very note came in before, and has been edited or locked since.
+   * Where that is not certain, the staging compares the two word for word.
+   */
   idFor(note: ReadNote): string | null {
     const { title, createdAt, updatedAt, body } = note;
     const origin = JSON.stringify([title, createdAt, updatedAt, sizeOf(body)]);
@@ -34,14 +36,19 @@ export class Origins {
     ).replace(UUID_PARTS, '$1-$2-8$3-8$4-$5');
 
     const earlier = this.stored.get(id);
-    if (!earlier) return id;
+    // A text can change and keep its length, which a recording hardly will.
+    const unchanged = note.datedByApp || body.type === 'audio';
+    if (!earlier || !unchanged) return id;
     const cameAs =
       updatedAt === undefined
         ? Date.parse(earlier.createdAt)
         : updatedAt - note.part;
     const edited = Date.parse(earlier.updatedAt) !== cameAs;
-    // An untouched note is left to the staging, which compares it word for word.
-    return earlier.locked || (edited && !earlier.trashedAt) ? null : newId();
+    return earlier.locked || (edited && !earlier.trashedAt) ? null : id;
+  }
+
+  isLocked(id: string): boolean {
+    return this.stored.get(id)?.locked ?? false;
   }
 }
 

@@ -3,7 +3,7 @@ import { newReminder, nextRing, type Reminder } from '../model/reminder';
 import { cleanText, cutAt } from '../model/text';
 import { onOneLine } from '../model/typing';
 import type { Sql } from '../ports/sql';
-import { baseNameOf, isPicture, isSound } from './entry';
+import { baseNameOf, isPicture, isSound, type Entry } from './entry';
 import { fit, partTitle, type FittedBody } from './fit';
 import type { Attachment, FoundNote } from './format';
 import type { Pace } from './Pace';
@@ -28,6 +28,8 @@ export interface ReadNote extends Pick<FoundNote, 'createdAt' | 'updatedAt'> {
   readonly body: FittedBody | ({ readonly type: 'audio' } & Recording);
   /** From 0. Each part is dated this many milliseconds back, so that the list shows them in order. */
   readonly part: number;
+  /** Its app would have changed `updatedAt` along with the text. */
+  readonly datedByApp: boolean;
   readonly category: string | null;
   readonly reminder: Reminder | null;
   readonly pinned: boolean;
@@ -51,6 +53,8 @@ export class Reading {
   readonly remarks: Remark[] = [];
   readonly apps = new Set<string>();
   notes = 0;
+  /** The files of one of our backups, where an archive turned out to hold them. */
+  backup: readonly Entry[] | null = null;
   private records = 0;
 
   constructor(
@@ -138,6 +142,7 @@ export class Reading {
           reminder,
           createdAt: found.createdAt ?? found.updatedAt,
           updatedAt: found.updatedAt ?? found.createdAt,
+          datedByApp: found.updatedAt !== undefined && !found.datedByHand,
           pinned: found.pinned ?? false,
           archived: found.archived ?? false,
           trashed: found.trashed ?? false,

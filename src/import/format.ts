@@ -25,6 +25,8 @@ export interface FoundNote {
   readonly links?: readonly string[];
   readonly createdAt?: number;
   readonly updatedAt?: number;
+  /** The text may have changed while the dates stayed. */
+  readonly datedByHand?: boolean;
   readonly pinned?: boolean;
   readonly archived?: boolean;
   readonly trashed?: boolean;

@@ -8,13 +8,14 @@ import type { AudioDevices } from '../ports/audio';
 import type { PickedFile } from '../ports/filePicker';
 import type { Services } from '../ports/services';
 import type { NoteStore } from '../store/NoteStore';
-import { startOf, type StoredEntry } from './entry';
+import { startOf, type Entry, type StoredEntry } from './entry';
 import { Intake } from './Intake';
 import { Origins } from './Origins';
 import { Pace } from './Pace';
 import { readFiles } from './readFiles';
 import { Reading } from './Reading';
-import type { Remark } from './remarks';
+import { reasonOf, Refused, type Remark } from './remarks';
+import { packBackup } from './repacked';
 import { Spool } from './Spool';
 import { untitledNames } from './wording';
 
@@ -31,6 +32,8 @@ interface ImportRequest extends Watch {
   readonly confirm: (findings: Findings) => Promise<boolean>;
   /** Is handed one of our own backups, whose file lasts until it resolves. */
   readonly restore: (path: string) => Promise<boolean>;
+  /** Called before a file is compared with a locked note. False cancels the import. */
+  readonly openLock: () => Promise<boolean>;
 }
 
 export type Outcome =
@@ -51,7 +54,7 @@ interface Needs extends Pick<Services, 'clock' | 'crypto' | 'files' | 'sql'> {
 export function createImporter(needs: Needs): Importer {
   const { audio, clock, crypto, files, sql, store, stage, t } = needs;
 
-  return async ({ picked, colors, confirm, restore, ...watch }) => {
+  return async ({ picked, colors, confirm, restore, openLock, ...watch }) => {
     const pace = new Pace(clock, watch);
     const spool = new Spool(files, pace);
     const unreadable: Remark[] = [];
@@ -75,29 +78,44 @@ export function createImporter(needs: Needs): Importer {
       const { keepDeleted } = await store.settings.get();
       const origins = new Origins(crypto, await store.transfer.outlines());
       const parts = { staging, origins, audio, colors, keepDeleted, now };
-      const intake = new Intake(parts);
+      const intake = new Intake({ ...parts, openLock });
       const workshop = { now, pace, spool, sql, untitled: untitledNames(t) };
       const reading = new Reading(workshop, note => intake.take(note));
       await readFiles(copies, reading);
       const tally = await staging.tally();
-      return {
+      const findings = {
         ...tally,
         known: tally.known + intake.changedSince,
         apps: [...reading.apps],
         remarks: unreadable.concat(reading.remarks, intake.remarks),
       };
+      return { findings, backup: reading.backup };
     }
+
+    const repack = (backup: readonly Entry[]) =>
+      spool
+        .write('', sink => packBackup(backup, sink))
+        .catch((error: unknown) => {
+          throw new Refused(reasonOf(error));
+        });
+
+    const restoreFrom = async ({ path }: StoredEntry): Promise<Outcome> => ({
+      kind: (await restore(path)) ? 'restored' : 'declined',
+    });
 
     let staging: Staging | undefined;
     try {
       const copies = await copyIn();
       await pace.rest();
-      const [only] = copies;
-      if (only && picked.length === 1 && isBackup(await startOf(only))) {
-        return { kind: (await restore(only.path)) ? 'restored' : 'declined' };
-      }
+      const only = picked.length === 1 ? copies[0] : undefined;
+      if (only && isBackup(await startOf(only))) return await restoreFrom(only);
       staging = await stage('import');
-      const findings = await find(copies, staging);
+      const { findings, backup } = await find(copies, staging);
+      if (only && backup) {
+        // The restore needs the gate that this staging holds.
+        await staging.close();
+        return await restoreFrom(await repack(backup));
+      }
       // The room that the copies took may be needed for the notes.
       await spool.clear();
       await pace.rest();

@@ -21,6 +21,7 @@ import {
   Refused,
   type Reason,
 } from './remarks';
+import { backupIn } from './repacked';
 
 const LIKE_JSON = /^\s*(\{\s*["}]|\[\s*[{\]])/;
 /** Where an archive gives nothing but these, one line about the archive says it better. */
@@ -52,6 +53,8 @@ async function readArchive(file: StoredEntry, reading: Reading) {
   const { notes, remarks } = reading;
   const before = remarks.length;
   const entries = await entriesOf(file, reading.workshop.spool);
+  reading.backup = await backupIn(entries);
+  if (reading.backup) throw new Refused({ key: 'backupAmongOthers' });
   checkNoteCount(entries.filter(({ name }) => /\.json$/i.test(name)).length);
   await readBundle(new Bundle(entries), reading, 'archived');
   if (reading.notes > notes) return;

@@ -29,9 +29,12 @@ export class Twins {
       ...outlines.filter(note => !note.trashedAt),
     ]) {
       this.byId.set(note.id, note);
-      const byDates = origin === 'backup' || note.preview === null;
-      const key = byDates ? datesOf(note) : `${note.title}\n${note.preview}`;
-      addTo(this.lookalikes, key, note);
+      if (origin === 'backup' || note.locked) {
+        addTo(this.lookalikes, datesOf(note), note);
+      }
+      if (origin === 'import') {
+        addTo(this.lookalikes, startOf(note, note.preview), note);
+      }
     }
   }
 
@@ -52,11 +55,15 @@ export class Twins {
     if (this.origin === 'backup') {
       return this.claimOne(await this.equals(datesOf(note), fingerprint));
     }
-    const start = `${cleanText(note.title)}\n${JSON.stringify(previewOf(note.body))}`;
+    const start = startOf(note, JSON.stringify(previewOf(note.body)));
     return (
       this.claimOne(await this.equals(start, fingerprint)) ??
-      // It was locked since the last import, and must not come back in plain.
-      this.claimOne(this.lookalikes.get(datesOf(note)))
+      // It may have been locked since. Only a locked namesake is worth opening the lock for.
+      this.claimOne(
+        namesake?.locked
+          ? await this.equals(startOf(note, null), fingerprint)
+          : this.lookalikes.get(datesOf(note)),
+      )
     );
   }
 
@@ -90,6 +97,10 @@ function datesOf({ createdAt, updatedAt, type, title }: NoteHead): string {
     type,
     cleanText(title),
   ].join();
+}
+
+function startOf({ title }: NoteHead, preview: string | null): string {
+  return `${cleanText(title)}\n${preview}`;
 }
 
 function addTo<Key>(groups: Map<Key, Outline[]>, key: Key, note: Outline) {

@@ -131,7 +131,7 @@ export class Staging {
     return tally;
   }
 
-  /** Never rejects. */
+  /** Never rejects, and may be called again. */
   async close(): Promise<void> {
     await Promise.allSettled([this.stage.close()]);
     await this.scratch.clear();

@@ -79,6 +79,16 @@ export function fileHeader(
   return block;
 }
 
+/** False for a header that another program wrote. */
+export function isOwnHeader(block: Uint8Array): boolean {
+  const own = fileHeader(
+    textIn(block, 'name'),
+    numberIn(block, 'size'),
+    numberIn(block, 'modified') * 1000,
+  );
+  return own.every((byte, at) => byte === block[at]);
+}
+
 export function textUpToNul(bytes: Uint8Array): string {
   const end = bytes.indexOf(0);
   return utf8toStringLoose(end < 0 ? bytes : bytes.subarray(0, end));

@@ -30,7 +30,7 @@ export function textNote(
     return { title: first, body, keepAsText: true, notebook };
   }
   const { title, ...described } = frontMatterOf(withoutBlankEnd(text));
-  return { ...described, title: title || named, notebook };
+  return { ...described, title: title || named, notebook, datedByHand: true };
 }
 
 export function titleFromName(
