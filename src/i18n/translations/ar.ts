@@ -131,8 +131,8 @@ export default {
     notes: 'الملاحظات',
     sort: 'الترتيب الافتراضي',
     sortBy: {
-      modified: 'التعديل',
-      created: 'الإنشاء',
+      modified: 'تاريخ التعديل',
+      created: 'تاريخ الإنشاء',
       title: 'العنوان',
     },
     checkedToBottom: 'نقل العناصر المكتملة إلى الأسفل',

@@ -121,8 +121,8 @@ export default {
     notes: 'Notizen',
     sort: 'Standardsortierung',
     sortBy: {
-      modified: 'Geändert',
-      created: 'Erstellt',
+      modified: 'Änderungsdatum',
+      created: 'Erstelldatum',
       title: 'Titel',
     },
     checkedToBottom: 'Abgehakte Einträge nach unten',

@@ -123,8 +123,8 @@ export default {
     notes: 'Notas',
     sort: 'Orden predeterminado',
     sortBy: {
-      modified: 'Edición',
-      created: 'Creación',
+      modified: 'Fecha de edición',
+      created: 'Fecha de creación',
       title: 'Título',
     },
     checkedToBottom: 'Elementos marcados al final',

@@ -124,8 +124,8 @@ export default {
     notes: 'Notes',
     sort: 'Tri par défaut',
     sortBy: {
-      modified: 'Modification',
-      created: 'Création',
+      modified: 'Date de modification',
+      created: 'Date de création',
       title: 'Titre',
     },
     checkedToBottom: 'Éléments cochés en bas',

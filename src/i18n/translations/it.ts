@@ -124,8 +124,8 @@ export default {
     notes: 'Note',
     sort: 'Ordine predefinito',
     sortBy: {
-      modified: 'Modifica',
-      created: 'Creazione',
+      modified: 'Data di modifica',
+      created: 'Data di creazione',
       title: 'Titolo',
     },
     checkedToBottom: 'Elementi spuntati in fondo',

@@ -123,8 +123,8 @@ export default {
     notes: 'Notas',
     sort: 'Ordem padrão',
     sortBy: {
-      modified: 'Edição',
-      created: 'Criação',
+      modified: 'Data de edição',
+      created: 'Data de criação',
       title: 'Título',
     },
     checkedToBottom: 'Itens marcados no fim',

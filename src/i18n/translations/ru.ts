@@ -126,9 +126,9 @@ export default {
     notes: 'Заметки',
     sort: 'Сортировка по умолчанию',
     sortBy: {
-      modified: 'Изменение',
-      created: 'Создание',
-      title: 'Название',
+      modified: 'По дате изменения',
+      created: 'По дате создания',
+      title: 'По названию',
     },
     checkedToBottom: 'Отмеченные пункты в конец',
     confirmDelete: 'Подтверждать удаление',
