@@ -68,6 +68,20 @@ describe('merging', () => {
     );
   });
 
+  test('many short notes keep their own bodies, in few statements', async () => {
+    const old = await openRig();
+    const list = { type: 'checklist', items: [ITEM] };
+    const notes = Array.from({ length: 450 }, (_, at) =>
+      newNote({ title: `${at}`, body: at % 90 ? text(`n${at}`) : list }, NOW),
+    );
+    await old.store.notes.add(notes);
+    const rig = await openRig();
+    rig.sql.log.length = 0;
+    await rig.restore((await old.backUp()).bytes);
+    expect(rig.sql.log.length).toBeLessThan(150);
+    expect(await rig.notes()).toEqual(notes);
+  });
+
   test.each([0, DAY])(
     'both versions of a note edited %i ms later are kept, once',
     async later => {

@@ -20,7 +20,7 @@ import {
 } from './rows';
 import { createSave } from './save';
 import { createSeal } from './sealedBody';
-import { insertNote, LIST, updateNotes } from './statements';
+import { inBulk, insertNote, LIST, updateNotes } from './statements';
 import { topicsOf } from './topics';
 
 export function createNotes(
@@ -56,7 +56,7 @@ export function createNotes(
   async function add(turn: Turn, notes: readonly Note[]): Promise<void> {
     const topics: Topic[] = ['notes', 'categories'];
     if (notes.some(note => note.reminder)) topics.push('reminders');
-    await turn.commit(notes.flatMap(insert), topics);
+    await turn.commit(inBulk(notes.flatMap(insert)), topics);
   }
 
   async function setLocked(

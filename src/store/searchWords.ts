@@ -4,7 +4,7 @@ import { wordsOf } from '../model/search';
 import type { SqlStatement } from '../ports/sql';
 import type { NoteRow } from './rows';
 import { signatureOf } from './signature';
-import { KEY_OF_ID, statement } from './statements';
+import { KEY_OF_ID, newRow, statement } from './statements';
 
 /** Characters in one part of a note's words. Two parts fit a page, and many more would set most bits of its signature. */
 const PART_LENGTH = 950;
@@ -14,22 +14,14 @@ export function searchWordsOf(title: string, body: Body | null): string {
 }
 
 export function searchRows(id: string, words: string): SqlStatement[] {
-  const parts = partsOf(words);
-  if (parts.length === 0) return [];
-  const insert = (table: string, cellsOf: (part: string) => string) =>
-    `INSERT INTO ${table} SELECT ${KEY_OF_ID}, *
-     FROM (VALUES ${parts.map((part, index) => `(${index}, ${cellsOf(part)})`).join()})`;
-  return [
-    statement(
-      insert('search', () => '?'),
-      id,
-      ...parts,
-    ),
-    statement(
-      insert('signatures', part => signatureOf(part).join()),
+  return partsOf(words).flatMap((part, index) => [
+    newRow('INSERT INTO search', `${KEY_OF_ID}, ${index}, ?`, id, part),
+    newRow(
+      'INSERT INTO signatures',
+      `${KEY_OF_ID}, ${index}, ${signatureOf(part).join()}`,
       id,
     ),
-  ];
+  ]);
 }
 
 export function dropSearchWords(row: NoteRow): SqlStatement[] {

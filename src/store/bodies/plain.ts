@@ -4,7 +4,7 @@ import { cleanText } from '../../model/text';
 import type { SqlStatement } from '../../ports/sql';
 import type { Reader } from '../Connection';
 import type { NoteRow } from '../rows';
-import { KEY_OF_ID, statement } from '../statements';
+import { KEY_OF_ID, newRow, statement } from '../statements';
 import { itemChanges, readItems } from './items';
 import { readSketch, sketchChanges } from './strokes';
 
@@ -53,7 +53,7 @@ export function plainChanges(
 ): SqlStatement[] {
   if (before.type === 'text' && after.type === 'text') {
     if (before.text === after.text) return [];
-    return [statement(WRITE_TEXT, id, cleanText(after.text))];
+    return [newRow(WRITE_TEXT, `${KEY_OF_ID}, ?`, id, cleanText(after.text))];
   }
   if (before.type === 'checklist' && after.type === 'checklist') {
     return itemChanges(id, before.items, after.items);
@@ -84,9 +84,11 @@ function clipChanges(id: string, before: Clip | null, after: Clip | null) {
   if (JSON.stringify(before) === JSON.stringify(after)) return [];
   if (!after) return deletePlain(id, 'audio');
   const waveform = JSON.stringify(after.waveform);
-  return [statement(WRITE_CLIP, id, after.durationMs, waveform)];
+  return [
+    newRow(WRITE_CLIP, `${KEY_OF_ID}, ?, ?`, id, after.durationMs, waveform),
+  ];
 }
 
-const WRITE_TEXT = `REPLACE INTO texts (note, text) VALUES (${KEY_OF_ID}, ?)`;
+const WRITE_TEXT = 'REPLACE INTO texts (note, text)';
 
-const WRITE_CLIP = `REPLACE INTO recordings (note, duration_ms, waveform) VALUES (${KEY_OF_ID}, ?, ?)`;
+const WRITE_CLIP = 'REPLACE INTO recordings (note, duration_ms, waveform)';
