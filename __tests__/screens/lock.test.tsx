@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { launchApp, restartApp, settle } from '../../test/app';
+import { restartApp, settle } from '../../test/app';
 import {
   launchWith,
   pressRow,
@@ -371,9 +371,7 @@ describe('asking whenever the app opens', () => {
 test('a guarded notebook that will not open is exported only with the passphrase', async () => {
   const { phone } = await launch({ guardsApp: true });
   await tamper(phone, 'PRAGMA user_version = 999');
-  await screen.unmount();
-  await phone.kill();
-  await launchApp(phone);
+  await restartApp(phone);
   await screen.findByText(/Update the app/);
   const { folders } = phone.services;
 
