@@ -84,7 +84,8 @@ export function buildBundle(platform: string, folder: string): Bundle {
   reactNative('bundle', {
     platform,
     dev: 'false',
-    minify: 'false',
+    // As app/build.gradle and .xcode.env do.
+    minify: 'true',
     'max-workers': '2',
     'entry-file': 'index.js',
     'bundle-output': script,

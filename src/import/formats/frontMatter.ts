@@ -1,27 +1,22 @@
+import { FAILSAFE_SCHEMA, load } from 'js-yaml';
 import * as v from 'valibot';
-import { isMap, isScalar, isSeq, parseDocument } from 'yaml';
 import { flag, momentOf } from '../fields';
 import type { FoundNote } from '../format';
 
 /** The parser's time grows faster than its input. */
 const LONGEST = 16 * 1024;
 const BLOCK = /^\n*---[ \t]*\n([^]*?)\n(?:---|\.\.\.)[ \t]*(?:\n+|$)/;
+const BEFORE_KEY = /\n(?=[^\s\]}-])/;
 
 /** Takes the fields that a note has a place for. Any others stay at the top of its text. */
 export function frontMatterOf(text: string): FoundNote {
   const [block, source] = BLOCK.exec(text.slice(0, LONGEST)) ?? [];
-  // In this schema every value is a string, so a title of 007 keeps its zeros.
-  const yaml = source && parseDocument(source, { schema: 'failsafe' });
-  if (!block || !yaml || yaml.errors.length > 0 || !isMap(yaml.contents)) {
-    return { title: '', body: text };
-  }
+  if (!block || !source || !entriesOf(source)) return { title: '', body: text };
 
-  const pairs = new Set(yaml.contents.items);
+  const pairs = new Set(source.split(BEFORE_KEY).map(pairOf));
   function take<T>(key: RegExp, read: (value: unknown) => T | undefined) {
     for (const pair of pairs) {
-      const value = key.test(wordsOf(pair.key) ?? '')
-        ? read(pair.value)
-        : undefined;
+      const value = key.test(pair.key) ? read(pair.value) : undefined;
       if (value === undefined) continue;
       pairs.delete(pair);
       return value;
@@ -37,17 +32,35 @@ export function frontMatterOf(text: string): FoundNote {
     createdAt: take(/^(created(_?at)?|date)$/i, dateOf),
     updatedAt: take(/^(updated|modified)(_?at)?$/i, dateOf),
   };
-  const others = [...pairs].map(({ key, value }) =>
-    source.slice(key?.range[0], (value ?? key)?.range[2]).trimEnd(),
-  );
-  const body = [others.join('\n'), text.slice(block.length)];
+  const others = [...pairs].map(pair => pair.source.trimEnd());
+  const body = [others.filter(Boolean).join('\n'), text.slice(block.length)];
   return { ...fields, body: body.filter(Boolean).join('\n\n') };
 }
 
+/** Null for anything but a YAML mapping. */
+function entriesOf(source: string): [string, unknown][] | null {
+  try {
+    // In this schema every value is a string, so a title of 007 keeps its zeros.
+    const data = load(source, { schema: FAILSAFE_SCHEMA });
+    const isMapping = data && typeof data === 'object' && !Array.isArray(data);
+    return isMapping ? Object.entries(data) : null;
+  } catch {
+    return null;
+  }
+}
+
+function pairOf(source: string): {
+  source: string;
+  key: string;
+  value: unknown;
+} {
+  const entries = entriesOf(source);
+  const [key = '', value] = (entries?.length === 1 && entries[0]) || [];
+  return { source, key, value: value ?? '' };
+}
+
 function wordsOf(node: unknown): string | undefined {
-  return isScalar(node) && typeof node.value === 'string'
-    ? node.value
-    : undefined;
+  return typeof node === 'string' ? node : undefined;
 }
 
 function flagOf(node: unknown): boolean {
@@ -63,7 +76,7 @@ function dateOf(node: unknown): number | undefined {
 }
 
 function labelsOf(node: unknown): string[] | undefined {
-  if (!isSeq(node)) return wordsOf(node)?.split(',');
-  const labels = node.items.map(wordsOf);
+  if (!Array.isArray(node)) return wordsOf(node)?.split(',');
+  const labels = node.map(wordsOf);
   return labels.every(label => label !== undefined) ? labels : undefined;
 }
