@@ -1,3 +1,4 @@
+import { createFilePicker } from '../../src/phone/filePicker';
 import { createFiles } from '../../src/phone/files';
 import { createFolders } from '../../src/phone/folders';
 import { createLifecycle } from '../../src/phone/lifecycle';
@@ -74,6 +75,34 @@ describe.each(['android', 'ios'])('on %s', os => {
     },
   );
 
+  test('picking leaves the originals alone, and no copy behind', async () => {
+    const libraries = createFileLibraries(os);
+    const files = createFiles(libraries);
+    await files.list('tmp');
+    libraries.addToChosen('50% #1.txt', 'milk');
+    libraries.addToChosen('unread.txt', 'eggs');
+
+    const picked = await createFilePicker({ ...libraries, root: ROOT }).pick();
+    expect(picked.map(file => file.name)).toEqual(['50% #1.txt', 'unread.txt']);
+    await picked[0].copyTo('tmp/a');
+    for (const file of picked) await file.release();
+
+    expect(await files.size('tmp/a')).toBe(4);
+    expect(Object.values(libraries.chosenFiles())).toEqual(['milk', 'eggs']);
+    expect(libraries.inbox()).toEqual([]);
+  });
+
+  test('a cancel picks no file, and any other failure is passed on', async () => {
+    const libraries = createFileLibraries(os);
+    const picker = createFilePicker({ ...libraries, root: ROOT });
+    jest
+      .spyOn(libraries.picker, 'pick')
+      .mockRejectedValueOnce({ code: 'OPERATION_CANCELED' })
+      .mockRejectedValueOnce({ code: 'NULL_PRESENTER' });
+    expect(await picker.pick()).toEqual([]);
+    await expect(picker.pick()).rejects.toEqual({ code: 'NULL_PRESENTER' });
+  });
+
   test('a cancel or a refusal gives no folder, and any other failure is passed on', async () => {
     const libraries = createFileLibraries(os);
     const folders = createFolders({ ...libraries, root: ROOT });
@@ -89,6 +118,13 @@ describe.each(['android', 'ios'])('on %s', os => {
     expect(await folders.choose()).toBeNull();
     await expect(folders.choose()).rejects.toEqual({ code: 'NULL_PRESENTER' });
   });
+});
+
+test('a file that iCloud Drive keeps off the phone is listed under its own name', async () => {
+  const libraries = createFileLibraries('ios');
+  libraries.addToChosen('.Plan.txt.icloud', '');
+  const folder = await createFolders({ ...libraries, root: ROOT }).choose();
+  expect(await folder.list()).toEqual(['Plan.txt']);
 });
 
 test('only leaving the screen and coming back count as changes of presence', () => {

@@ -2,12 +2,10 @@ import type * as Picker from '@react-native-documents/picker';
 import type { PlatformOSType } from 'react-native';
 import type * as FileAccess from 'react-native-file-access';
 import type { FilePicker, PickedFile } from '../ports/filePicker';
+import { isCancel, type DocumentPicker } from './documentPicker';
 
 interface Libraries {
-  readonly picker: Pick<
-    typeof Picker,
-    'errorCodes' | 'isErrorWithCode' | 'pick'
-  >;
+  readonly picker: DocumentPicker<'pick'>;
   readonly fileAccess: Pick<typeof FileAccess, 'FileSystem'>;
   readonly os: PlatformOSType;
   /** The absolute path of the private folder. */
@@ -45,8 +43,7 @@ export function createFilePicker({
         });
         return picked.map(open);
       } catch (error) {
-        const code = picker.isErrorWithCode(error) && error.code;
-        if (code === picker.errorCodes.OPERATION_CANCELED) return [];
+        if (isCancel(picker, error)) return [];
         throw error;
       }
     },

@@ -1,12 +1,12 @@
-import type * as Picker from '@react-native-documents/picker';
 import type * as FileAccess from 'react-native-file-access';
 import type { ChosenFolder, Folders } from '../ports/folders';
+import { isCancel, type DocumentPicker } from './documentPicker';
+
+/** iCloud Drive lists a file that is not on the phone as ".NAME.icloud". Its name is taken all the same. */
+const PLACEHOLDER = /^\.(.+)\.icloud$/;
 
 interface Libraries {
-  readonly picker: Pick<
-    typeof Picker,
-    'errorCodes' | 'isErrorWithCode' | 'pickDirectory' | 'releaseSecureAccess'
-  >;
+  readonly picker: DocumentPicker<'pickDirectory' | 'releaseSecureAccess'>;
   readonly fileAccess: Pick<typeof FileAccess, 'AndroidScoped' | 'FileSystem'>;
   /** The absolute path of the private folder. */
   readonly root: string;
@@ -32,7 +32,10 @@ export function createFolders({
 
     return {
       // An Android provider may give null for a name.
-      list: async () => (await FileSystem.ls(uri)).filter(Boolean),
+      list: async () =>
+        (await FileSystem.ls(uri))
+          .filter(Boolean)
+          .map(name => name.replace(PLACEHOLDER, '$1')),
       writeText: (name, text) =>
         FileSystem.writeFile(target(name), text, 'utf8'),
       writeCopy: (name, path) => FileSystem.cp(`${root}/${path}`, target(name)),
@@ -60,11 +63,7 @@ export function createFolders({
         // When iOS refuses access it still resolves, with a field that the types omit.
         return 'error' in picked && picked.error ? null : open(picked.uri);
       } catch (error) {
-        if (
-          picker.isErrorWithCode(error) &&
-          error.code === picker.errorCodes.OPERATION_CANCELED
-        )
-          return null;
+        if (isCancel(picker, error)) return null;
         throw error;
       }
     },

@@ -1,4 +1,5 @@
 import type * as Library from '@react-native-community/datetimepicker';
+import { useEffect } from 'react';
 import type { MomentPicker, MomentPickerProps } from '../ports/momentPicker';
 
 export function createMomentPicker(
@@ -8,6 +9,11 @@ export function createMomentPicker(
   // As a component, Android's dialog would reopen whenever a callback changed.
   function DialogPicker(props: MomentPickerProps) {
     const { mode, value, onPick, onError, renderRow } = props;
+    // It is a window of its own, which would outlast its sheet and even stand over the lock's gate.
+    useEffect(
+      () => () => void DateTimePickerAndroid.dismiss(mode).catch(() => false),
+      [mode],
+    );
     return renderRow({
       open: () =>
         DateTimePickerAndroid.open({

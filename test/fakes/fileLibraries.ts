@@ -2,6 +2,7 @@ import { posix } from 'node:path';
 
 const DOCUMENTS = '/app/Documents';
 const CHOSEN = '/My notes';
+const INBOX = '/app/tmp/Inbox';
 const TREE = 'content://documents/tree/';
 const DOCUMENT = 'content://documents/document/';
 const FOLDER = Symbol('folder');
@@ -14,6 +15,7 @@ export function createFileLibraries(os) {
   const disk = new Map([
     [DOCUMENTS, FOLDER],
     [CHOSEN, FOLDER],
+    [INBOX, FOLDER],
   ]);
   const excluded = [];
   const grants = new Set();
@@ -43,6 +45,8 @@ export function createFileLibraries(os) {
     if (uri.startsWith('/')) return uri;
     if (uri.startsWith(DOCUMENT))
       return decodeURIComponent(uri.slice(DOCUMENT.length));
+    if (uri.startsWith(`file://${INBOX}/`))
+      return decodeURIComponent(uri.slice('file://'.length));
     if (!grants.has(chosenUri)) throw new Error('Permission denied');
     if (uri === chosenUri) return CHOSEN;
     // iOS stores names decomposed.
@@ -99,6 +103,12 @@ export function createFileLibraries(os) {
     writeFile: async (uri, data, encoding) =>
       put(pathOf(uri, true), Buffer.from(data, encoding)),
     cp: async (from, uri) => put(pathOf(uri, true), get(pathOf(from))),
+    exists: async uri => disk.has(pathOf(uri)),
+    async mv(uri, to) {
+      // Android takes the target for a new name of the user's own file.
+      if (uri.startsWith(DOCUMENT)) throw new Error('Failed to rename');
+      await fs.mv(pathOf(uri), to);
+    },
     async unlink(uri) {
       if (!disk.delete(pathOf(uri)))
         throw new Error(`Failed to unlink '${uri}'`);
@@ -113,6 +123,8 @@ export function createFileLibraries(os) {
     os,
     excluded,
     grants,
+    inbox: () => namesIn(INBOX),
+    addToChosen: (name, text) => put(`${CHOSEN}/${name}`, Buffer.from(text)),
     chosenFiles: () =>
       Object.fromEntries(
         namesIn(CHOSEN).map(name => [
@@ -138,6 +150,15 @@ export function createFileLibraries(os) {
     picker: {
       errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
       isErrorWithCode: error => 'code' in error,
+      /** Picks every file of the chosen folder. */
+      pick: async () =>
+        namesIn(CHOSEN).map(name => {
+          const path = `${CHOSEN}/${name}`;
+          if (android)
+            return { name, uri: DOCUMENT + encodeURIComponent(path) };
+          put(`${INBOX}/${name}`, get(path));
+          return { name, uri: `file://${INBOX}/${encodeURIComponent(name)}` };
+        }),
       async pickDirectory() {
         grants.add(chosenUri);
         return { uri: chosenUri, ...(android ? {} : { error: null }) };
