@@ -1,6 +1,3 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { listenForAlarms } from '../src/notebook/listenForAlarms';
 import { openNotebook } from '../src/notebook/open';
 import { createFakeAlarms } from './fakes/alarms';
@@ -18,6 +15,7 @@ import { fakeScreenEdges } from './fakes/screenEdges';
 import { createFakeShareSheet } from './fakes/shareSheet';
 import { createNodeSql } from './fakes/sql';
 import { createFakeSystemSettings } from './fakes/systemSettings';
+import { makeFolder, removeFolder } from './folder';
 
 const phones = new Set();
 
@@ -30,7 +28,7 @@ afterEach(async () => {
  * handed. The disk, the clock and the alarms outlive `kill`.
  */
 export function createPhone() {
-  const folder = mkdtempSync(join(tmpdir(), 'privacy-notes-'));
+  const folder = makeFolder();
   const clock = createFakeClock();
   const files = createNodeFiles(folder);
   const lasting = {
@@ -79,7 +77,7 @@ export function createPhone() {
     async dispose() {
       phones.delete(phone);
       await endProcess();
-      rmSync(folder, { recursive: true, force: true });
+      removeFolder(folder);
     },
   };
   phones.add(phone);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { checkCategoryName } from '../../src/model/category';
 import { fold, sortKeyOf } from '../../src/model/fold';
 import { excerptOf, previewOf } from '../../src/model/preview';
-import { findHits, findPhrase, markHits } from '../../src/model/search';
+import { findHits, findPhrase } from '../../src/model/search';
 import { cleanText, cutAt, lengthOf } from '../../src/model/text';
 
 fc.configureGlobal({ seed: 1, numRuns: 300 });
@@ -24,9 +24,11 @@ const CHARACTERS = [
 ];
 const characters = fc.array(fc.constantFrom(...CHARACTERS));
 const marked = (text, search) =>
-  markHits(text, search)
-    .map(piece => (piece.hit ? `[${piece.text}]` : piece.text))
-    .join('');
+  findHits(text, search).reduceRight(
+    (rest, { start, end }) =>
+      `${rest.slice(0, start)}[${rest.slice(start, end)}]${rest.slice(end)}`,
+    text,
+  );
 
 describe('measuring and cutting', () => {
   test('length counts code points', () => {

@@ -1,13 +1,14 @@
 import { Mutex } from 'async-mutex';
 import type { TFunction } from 'i18next';
 import type { Drafts } from '../editing/drafts';
+import { createMailbox } from '../model/mailbox';
 import type { Clip } from '../model/note';
 import type { AudioDevices } from '../ports/audio';
 import type { Clock } from '../ports/clock';
 import type { PrivateFiles } from '../ports/files';
 import type { Lifecycle } from '../ports/lifecycle';
 import type { NoteStore } from '../store/NoteStore';
-import { createNotices, type Notices } from './notices';
+import type { Notices } from './notices';
 import { createPlayback, type Playback } from './playback';
 import { Recording } from './recording';
 import { createRecovery } from './recovery';
@@ -40,7 +41,7 @@ export interface Audio {
 export function createAudio(needs: Needs): Audio {
   const { devices, files, lifecycle, store } = needs;
   const turn = new Mutex();
-  const notices = createNotices();
+  const notices: Notices = createMailbox();
   const shared = { ...needs, clips: store.clips, notices, turn };
   const { rescue, recoverAll, recoverLocked } = createRecovery(shared);
   const recording = new Recording({ ...shared, rescue });

@@ -1,3 +1,5 @@
+import type { Mailbox } from '../model/mailbox';
+
 /** Why a recording stopped without a tap on Stop. */
 export type StopReason = 'limit' | 'background' | 'call' | 'left' | 'storage';
 
@@ -15,23 +17,4 @@ export type Notice =
   | { readonly kind: 'unfinished' };
 
 /** Keeps what the user has to be told until a screen is there to receive it. */
-export interface Notices {
-  post(notice: Notice): void;
-  receive(listener: (notice: Notice) => void): () => void;
-}
-
-export function createNotices(): Notices {
-  const waiting: Notice[] = [];
-  const keep = (notice: Notice) => void waiting.push(notice);
-  let deliver: (notice: Notice) => void = keep;
-  return {
-    post: notice => deliver(notice),
-    receive(listener) {
-      deliver = listener;
-      for (const notice of waiting.splice(0)) listener(notice);
-      return () => {
-        deliver = keep;
-      };
-    },
-  };
-}
+export type Notices = Mailbox<Notice>;

@@ -1,5 +1,6 @@
 import type { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { clamp } from '../model/clamp';
 import type { Clip } from '../model/note';
 import { clipPath } from '../model/paths';
 import type { AudioDevices } from '../ports/audio';
@@ -120,7 +121,7 @@ export function createPlayback(
     inTurn(async () => get().playing && (await step()));
 
   function seek(positionMs: number) {
-    set({ positionMs: Math.min(Math.max(positionMs, 0), clip.durationMs) });
+    set({ positionMs: clamp(positionMs, 0, clip.durationMs) });
     return whilePlaying(() =>
       get().positionMs < clip.durationMs
         ? player.seek(get().positionMs)

@@ -1,6 +1,7 @@
 import type { Drafts, NewDraft } from '../editing/drafts';
 import { newId } from '../model/id';
 import { LIMITS } from '../model/limits';
+import { createMailbox } from '../model/mailbox';
 import { lengthOf } from '../model/text';
 import type { Arrival, Links, SharedText } from '../ports/links';
 import { parseLink } from './link';
@@ -24,31 +25,15 @@ export interface Capture {
 }
 
 export function createCapture(links: Links, drafts: Drafts): Capture {
-  const waiting: Arrival[] = [];
-  let show: ((captured: Captured) => void) | null = null;
-
-  function handOver(): void {
-    if (!show) return;
-    for (const arrival of waiting.splice(0)) {
-      show(
-        arrival.kind === 'link' ? follow(arrival.url) : keep(arrival, drafts),
-      );
-    }
-  }
-
+  const arrivals = createMailbox<Arrival>();
   return {
-    run: () =>
-      links.subscribe(arrival => {
-        waiting.push(arrival);
-        handOver();
-      }),
-    listen(listener) {
-      show = listener;
-      handOver();
-      return () => {
-        if (show === listener) show = null;
-      };
-    },
+    run: () => links.subscribe(arrivals.post),
+    listen: show =>
+      arrivals.receive(arrival =>
+        show(
+          arrival.kind === 'link' ? follow(arrival.url) : keep(arrival, drafts),
+        ),
+      ),
   };
 }
 

@@ -14,7 +14,6 @@ export function useReminder(noteId: string): UseQueryResult<Reminder | null> {
     queryKey: ['reminders', 'note', noteId],
     queryFn: async () =>
       (await store.notes.heads([noteId]))[0]?.reminder ?? null,
-    gcTime: 0,
   });
 }
 
@@ -24,7 +23,6 @@ export function useAgenda(now: number): UseQueryResult<Agenda> {
     queryKey: ['reminders', 'agenda'],
     queryFn: () => store.reminders.since(services.clock.now() - RECENT_MS),
     select: notes => agendaOf(notes, now),
-    gcTime: 0,
   });
 }
 
@@ -37,7 +35,6 @@ export function useAlarmAccess(): {
   const { data, refetch } = useQuery({
     queryKey: ['alarmAccess'],
     queryFn: () => alarms.access(),
-    gcTime: 0,
   });
   useEffect(
     () =>

@@ -1,5 +1,5 @@
 import { LIMITS } from './limits';
-import { cleanText, lengthOf } from './text';
+import { lengthOf, singleSpaced } from './text';
 
 export interface Category {
   readonly id: string;
@@ -34,7 +34,7 @@ export function checkCategoryName(
   typed: string,
   otherNames: readonly string[],
 ): string {
-  const name = cleanText(typed).replace(/\s+/g, ' ').trim();
+  const name = singleSpaced(typed);
   if (name === '') throw new InvalidCategoryName('empty');
   if (lengthOf(name) > LIMITS.categoryName) {
     throw new InvalidCategoryName('tooLong');

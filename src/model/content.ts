@@ -1,5 +1,6 @@
 import { newId } from './id';
 import type { Body, Note, NoteContent, NoteType } from './note';
+import { isoOf } from './time';
 
 export function emptyBody(type: NoteType): Body {
   switch (type) {
@@ -37,7 +38,7 @@ export function newNote(
   fields: NoteContent & Partial<Omit<Note, 'type'>>,
   now: number,
 ): Note {
-  const date = new Date(now).toISOString();
+  const date = isoOf(now);
   return {
     id: newId(),
     categoryId: null,

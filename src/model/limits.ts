@@ -1,3 +1,5 @@
+import { DAY_MS } from './time';
+
 /** Lengths count code points, so an emoji outside the basic plane counts once. */
 export const LIMITS = {
   title: 120,
@@ -6,8 +8,6 @@ export const LIMITS = {
   items: 500,
   categoryName: 40,
 } as const;
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const KEPT_FOR_MS = {
   trash: 30 * DAY_MS,

@@ -8,6 +8,7 @@ import {
   type Frequency,
   type Repeat,
 } from './repeat';
+import { isoOf } from './time';
 
 const STATES = ['scheduled', 'fired', 'cancelled'] as const;
 
@@ -49,7 +50,7 @@ export function newReminder(
 ): Reminder {
   return reminderAsOf(
     {
-      at: new Date(at).toISOString(),
+      at: isoOf(at),
       notificationId: newId(),
       state: 'scheduled',
       ...(frequency && { repeat: repeatFrom(at, frequency) }),
@@ -109,7 +110,7 @@ export function reminderAsOf(
   }
   if (repeat && !trashed) {
     const next = occurrence(repeat, firstOccurrenceAfter(repeat, now));
-    at = new Date(next).toISOString();
+    at = isoOf(next);
   }
   return at === reminder.at && state === reminder.state
     ? reminder

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { DAY_MS } from './time';
 
 export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
@@ -27,7 +28,6 @@ export const repeatSchema: v.GenericSchema<Repeat> = v.object({
   minute: between(0, 59),
 });
 
-const DAY_MS = 86_400_000;
 const LONGEST_DAYS = { daily: 1, weekly: 7, monthly: 31, yearly: 366 };
 
 export function repeatFrom(at: number, frequency: Frequency): Repeat {

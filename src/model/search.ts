@@ -7,11 +7,6 @@ export interface Hit {
   readonly end: number;
 }
 
-export interface MarkedText {
-  readonly text: string;
-  readonly hit: boolean;
-}
-
 /** A character whose length changes when it is folded. */
 interface Shift {
   readonly original: Hit;
@@ -38,19 +33,6 @@ export function findHits(text: string, search: string): Hit[] {
 export function findPhrase(text: string, phrase: string): Hit[] {
   const folded = fold(cleanText(phrase));
   return locate(text, folded.trim() === '' ? [] : [folded]);
-}
-
-/** All of `text`, in pieces. */
-export function markHits(text: string, search: string): MarkedText[] {
-  const pieces: MarkedText[] = [];
-  let at = 0;
-  for (const { start, end } of findHits(text, search)) {
-    if (start > at) pieces.push({ text: text.slice(at, start), hit: false });
-    pieces.push({ text: text.slice(start, end), hit: true });
-    at = end;
-  }
-  if (at < text.length) pieces.push({ text: text.slice(at), hit: false });
-  return pieces;
 }
 
 function locate(text: string, needles: readonly string[]): Hit[] {

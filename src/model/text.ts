@@ -34,6 +34,11 @@ export function cleanText(text: string): string {
   );
 }
 
+/** For a name or a subject: clean text on one line, with single spaces between its words. */
+export function singleSpaced(text: string): string {
+  return cleanText(text).replace(/\s+/g, ' ').trim();
+}
+
 function offsetAfter(text: string, codePoints: number): number {
   let offset = codePoints;
   for (const pair of text.slice(0, codePoints * 2).matchAll(SURROGATE_PAIRS)) {

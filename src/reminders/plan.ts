@@ -1,6 +1,6 @@
 import { ringsAfter, type Reminder } from '../model/reminder';
+import { DAY_MS, MINUTE_MS } from '../model/time';
 import type { Alarm } from '../ports/alarms';
-import { DAY_MS, MINUTE_MS } from './times';
 
 /** Android holds 50 pending notifications, and iOS 64. */
 const MOST_PENDING = 50;

@@ -1,16 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { ownsRing } from '../model/reminder';
+import { DAY_MS, isoOf, MINUTE_MS } from '../model/time';
 import type { Alarm, AlarmEvent } from '../ports/alarms';
 import type { Lifecycle } from '../ports/lifecycle';
 import { alarmLabels, reconcile, type ReminderNeeds } from './reconcile';
 import { createTaps, type Taps } from './taps';
-import {
-  chosenReminder,
-  DAY_MS,
-  MINUTE_MS,
-  SNOOZE_MINUTES,
-  type Choice,
-} from './times';
+import { chosenReminder, SNOOZE_MINUTES, type Choice } from './times';
 
 export type SetOutcome = 'set' | 'tooSoon' | 'denied' | 'missing';
 
@@ -76,7 +71,7 @@ export function createReminders(needs: ReminderNeeds): ReminderService {
 
   async function snooze({ id, noteId }: Alarm): Promise<void> {
     const at = clock.now() + SNOOZE_MINUTES * MINUTE_MS;
-    const snoozedUntil = new Date(at).toISOString();
+    const snoozedUntil = isoOf(at);
     try {
       await store.reminders.change(noteId, current =>
         current && ownsRing(current, id)

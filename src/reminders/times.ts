@@ -1,9 +1,7 @@
 import { newReminder, type Reminder } from '../model/reminder';
 import type { Frequency } from '../model/repeat';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../model/time';
 
-export const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 /** A reminder that ended longer ago is neither listed nor reconciled. */
 export const RECENT_MS = 7 * DAY_MS;
 export const SNOOZE_MINUTES = 10;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isoOf } from '../../model/time';
 import { useFeedback } from '../feedback';
 import { useNotebook } from '../notebook';
 import { useSteps, type NoteAction, type Target } from './target';
@@ -19,7 +20,7 @@ export function useDelete(target: Target): NoteAction {
     await drafts.save(ids);
     // An empty new note is never stored, so there is nothing to bring back.
     const [kept] = await store.notes.heads(ids.slice(0, 1));
-    const trashedAt = new Date(services.clock.now()).toISOString();
+    const trashedAt = isoOf(services.clock.now());
     await drafts.remove(ids, () => store.notes.file(ids, { trashedAt }));
     if (kept) offerUndo(t('actions.trashed', { count }), { trashedAt: null });
   }

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { Thumbnail } from '../listing';
 import type { Point, SketchBody } from '../note';
 import { boxAround } from './box';
@@ -5,7 +6,7 @@ import { samePoint, straightCurves, withoutRepeats } from './curves';
 import { mergeNeighbours, pathData, type InkPath } from './path';
 import { paintOf, type Paint } from './pens';
 import { simplified } from './simplify';
-import { clamp, type Size } from './viewport';
+import type { Size } from './viewport';
 import { remainsOf, type Trace } from './visible';
 
 const SIDE = 200;

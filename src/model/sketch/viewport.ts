@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { Point } from '../note';
 import { between, distance } from './curves';
 
@@ -30,10 +31,6 @@ export type Grip = readonly [Point, Point];
 
 export const FITTED: Zoom = { factor: 1, centre: [0, 0] };
 const CLOSEST = 5;
-
-export function clamp(value: number, least: number, most: number): number {
-  return Math.min(Math.max(value, least), most);
-}
 
 export function viewportOf({ page, frame, zoom }: Scene): Viewport {
   const scale =

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useNotebook } from '../../context/notebook';
-import { MINUTE_MS } from '../../reminders/times';
+import { MINUTE_MS } from '../../model/time';
 
 /** The time, renewed on the minute, on return to the app and whenever a reminder changes. */
 export function useNow(): number {
