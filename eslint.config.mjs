@@ -40,10 +40,7 @@ export default defineConfig(
         { allowInterfaces: 'with-single-extends' },
       ],
       '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
-      '@typescript-eslint/switch-exhaustiveness-check': [
-        'error',
-        { considerDefaultExhaustiveForUnions: true },
-      ],
+      '@typescript-eslint/switch-exhaustiveness-check': 'error',
       // Flags syntax that would make React Compiler skip a component.
       'react-hooks/todo': 'error',
       // Ports and capabilities are objects of closures, which have no `this` to lose.

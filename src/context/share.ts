@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { shareText } from '../export/text';
-import { hasContent } from '../model/content';
+import { hasContent, isWritten } from '../model/content';
 import { useFeedback } from './feedback';
 import { useRequireAccess } from './lock';
 import { useNotebook } from './notebook';
@@ -18,10 +18,7 @@ export function useShare(): { shareNote: (id: string) => Promise<boolean> } {
         const note = await drafts.read(id);
         if (!note) return toast(t('editor.missing'));
         const { title, body } = note;
-        if (
-          (body.type !== 'text' && body.type !== 'checklist') ||
-          !hasContent(note)
-        ) {
+        if (!isWritten(body) || !hasContent(note)) {
           return toast(t('tools.nothingToShare'));
         }
         await services.shareSheet.offer({

@@ -1,4 +1,4 @@
-import { emptyBody, hasContent, newNote } from '../model/content';
+import { emptyBody, hasContent, newNote, sameContent } from '../model/content';
 import type { Body, Note, NoteContent } from '../model/note';
 import type { Clock } from '../ports/clock';
 import { NoteMissing } from '../store/errors';
@@ -101,22 +101,4 @@ export class StoredCopy {
     if (this.stored) this.stored = { ...this.stored, body };
     return body;
   }
-}
-
-function sameContent(a: NoteContent, b: NoteContent): boolean {
-  if (a.title !== b.title) return false;
-  const [x, y] = [a.body, b.body];
-  if (x === y) return true;
-  // Typing a letter and deleting it again must not use up the previous version.
-  if (x.type === 'text' && y.type === 'text') return x.text === y.text;
-  if (x.type !== 'checklist' || y.type !== 'checklist') return false;
-  return (
-    x.items.length === y.items.length &&
-    x.items.every(({ id, text, checked }, index) => {
-      const other = y.items[index];
-      return (
-        id === other?.id && text === other.text && checked === other.checked
-      );
-    })
-  );
 }

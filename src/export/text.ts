@@ -1,15 +1,18 @@
 import { writeLines } from '../model/checklistLines';
 import { isBlank } from '../model/content';
-import type { ChecklistBody, NoteContent, TextBody } from '../model/note';
+import type { NoteContent, WrittenBody } from '../model/note';
 import { onOneLine } from '../model/typing';
 
-type Written = NoteContent<TextBody | ChecklistBody>;
+type Written = NoteContent<WrittenBody>;
 
 /** The contents of a .txt export. A checklist's title is only in its file's name. */
 export function fileText({ title, body }: Written): string {
-  return body.type === 'text'
-    ? `${onOneLine(title)}\n\n${bodyText(body)}`
-    : bodyText(body);
+  switch (body.type) {
+    case 'text':
+      return `${onOneLine(title)}\n\n${bodyText(body)}`;
+    case 'checklist':
+      return bodyText(body);
+  }
 }
 
 /** A message has no file name, so any title leads it. */
@@ -19,7 +22,7 @@ export function shareText({ title, body }: Written): string {
     .join('\n\n');
 }
 
-function bodyText(body: Written['body']): string {
+function bodyText(body: WrittenBody): string {
   switch (body.type) {
     case 'text':
       return body.text.replace(/\r\n?/g, '\n');

@@ -1,5 +1,5 @@
 import { newId } from './id';
-import type { Body, Note, NoteContent, NoteType } from './note';
+import type { Body, Note, NoteContent, NoteType, WrittenBody } from './note';
 import { isoOf } from './time';
 
 export function emptyBody(type: NoteType): Body {
@@ -13,6 +13,22 @@ export function emptyBody(type: NoteType): Body {
     case 'sketch':
       return { type, width: 0, height: 0, strokes: [] };
   }
+}
+
+/** A note made of words can be shared, shows them in its row, and keeps a previous version. */
+export function isWrittenType(type: NoteType): type is WrittenBody['type'] {
+  switch (type) {
+    case 'text':
+    case 'checklist':
+      return true;
+    case 'audio':
+    case 'sketch':
+      return false;
+  }
+}
+
+export function isWritten(body: Body): body is WrittenBody {
+  return isWrittenType(body.type);
 }
 
 export function isBlank(text: string): boolean {
@@ -31,6 +47,34 @@ export function hasContent({ title, body }: NoteContent): boolean {
       return body.clip !== null;
     case 'sketch':
       return body.strokes.length > 0;
+  }
+}
+
+/** Words are compared by value, so that typing a letter and deleting it again is no change. */
+export function sameContent(a: NoteContent, b: NoteContent): boolean {
+  return (
+    a.title === b.title && (a.body === b.body || sameWords(a.body, b.body))
+  );
+}
+
+function sameWords(a: Body, b: Body): boolean {
+  switch (a.type) {
+    case 'text':
+      return b.type === 'text' && a.text === b.text;
+    case 'checklist':
+      return (
+        b.type === 'checklist' &&
+        a.items.length === b.items.length &&
+        a.items.every(({ id, text, checked }, index) => {
+          const other = b.items[index];
+          return (
+            id === other?.id && text === other.text && checked === other.checked
+          );
+        })
+      );
+    case 'audio':
+    case 'sketch':
+      return false;
   }
 }
 

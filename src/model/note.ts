@@ -52,6 +52,9 @@ export interface SketchBody {
 
 export type Body = TextBody | ChecklistBody | AudioBody | SketchBody;
 
+/** The bodies that are made of words. */
+export type WrittenBody = TextBody | ChecklistBody;
+
 /** What an editor changes. It is immutable, so an untouched item or stroke keeps its identity. */
 export interface NoteContent<B extends Body = Body> {
   readonly title: string;

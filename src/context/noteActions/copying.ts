@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { duplicateNote } from '../../editing/duplicate';
+import { isWrittenType } from '../../model/content';
 import type { NoteType } from '../../model/note';
 import { useExport } from '../export';
 import { useFeedback } from '../feedback';
@@ -39,8 +40,7 @@ export function useShareAction(
   const { shareNote } = useShare();
   const { endSelection } = useSteps(target);
   const id = onlyId(target);
-  if (id === undefined || (type !== 'text' && type !== 'checklist'))
-    return null;
+  if (id === undefined || !type || !isWrittenType(type)) return null;
   return {
     icon: 'share',
     label: t('actions.share'),
