@@ -185,3 +185,22 @@ test('the sides of the screen belong to the canvas until the note is left', asyn
   await press('Back');
   expect(screenEdges.claimed).toBe(false);
 });
+
+test('a screen reader zooms and scrolls the page without a pinch', async () => {
+  const { stored } = await openSketch(sketchOf([]));
+  const offered = () =>
+    control('Canvas').props.accessibilityActions.map(({ label }) => label);
+  const choose = actionName =>
+    fireEvent(control('Canvas'), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    });
+  expect(offered()).toEqual(['Zoom in']);
+  for (const action of ['zoomIn', 'right', 'down']) await choose(action);
+  expect(offered()).toContain('Scroll left');
+  await draw('0,0');
+  expect((await stored()).strokes[0].points).toEqual([
+    [PAGE.width / 2, PAGE.height / 2],
+  ]);
+  await choose('zoomOut');
+  expect(offered()).toEqual(['Zoom in']);
+});

@@ -8,7 +8,7 @@ import { useFeedback } from '../../../context/feedback';
 import type { Draft } from '../../../editing/Draft';
 import type { SketchBody } from '../../../model/note';
 import { shadow, spacing } from '../../../theme';
-import type { Easel } from './Easel';
+import { VIEW_STEPS, type Easel, type ViewStep } from './Easel';
 import { Paper } from './Paper';
 
 interface Props {
@@ -20,6 +20,7 @@ export function Canvas({ draft, easel }: Props): ReactElement {
   const { t } = useTranslation();
   const { toast } = useFeedback();
   const zoomed = useStore(easel.state, state => state.zoom.factor > 1);
+  const steps = (zoomed ? Object.keys(VIEW_STEPS) : ['zoomIn']) as ViewStep[];
   // Raw touches, because the pan's own events average the fingers and skip a tap.
   const gesture = usePanGesture({
     testID: 'canvas',
@@ -41,6 +42,13 @@ export function Canvas({ draft, easel }: Props): ReactElement {
           role="img"
           aria-label={t('sketch.canvas')}
           accessibilityHint={t('sketch.canvasHint')}
+          accessibilityActions={steps.map(name => ({
+            name,
+            label: t(`sketch.view.${name}`),
+          }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            easel.step(nativeEvent.actionName as ViewStep)
+          }
           onLayout={event => easel.resize(event.nativeEvent.layout)}
           style={styles.frame}
         >

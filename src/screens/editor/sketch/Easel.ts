@@ -39,6 +39,18 @@ interface EaselState {
 const DELIBERATE = { ms: 500, pixels: 48 };
 const UNMEASURED = { width: 0, height: 0 };
 
+/** What two fingers do, in steps: how far they spread, and how many half frames they travel. */
+export const VIEW_STEPS = {
+  zoomIn: [2, 0, 0],
+  zoomOut: [0.5, 0, 0],
+  left: [1, 1, 0],
+  right: [1, -1, 0],
+  up: [1, 0, 1],
+  down: [1, 0, -1],
+} as const;
+
+export type ViewStep = keyof typeof VIEW_STEPS;
+
 /** Turns fingers into ink and zoom: one draws, and two move the page. */
 export class Easel {
   readonly state = createStore<EaselState>(() => ({
@@ -65,6 +77,20 @@ export class Easel {
 
   fit(): void {
     this.state.setState({ zoom: FITTED });
+  }
+
+  step(name: ViewStep): void {
+    const scene = this.scene();
+    if (scene.frame === UNMEASURED) return;
+    const [spread, across, down] = VIEW_STEPS[name];
+    const grip = (reach: number, x: number, y: number): Grip => [
+      [x - reach, y],
+      [x + reach, y],
+    ];
+    const x = scene.frame.width / 2;
+    const y = scene.frame.height / 2;
+    const to = grip(x * spread, x * (1 + across), y * (1 + down));
+    this.state.setState({ zoom: pinched(scene, grip(x, x, y), to) });
   }
 
   resize(size: Size): void {
