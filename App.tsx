@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import type { ReactElement, ReactNode } from 'react';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -7,7 +7,9 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { DirectionContext } from './src/components/direction';
 import { Screen } from './src/components/Screen';
+import { LateSpinner } from './src/components/Spinner';
 import { BackupProvider } from './src/context/backup/board';
 import { ExportProvider } from './src/context/export';
 import { FeedbackProvider } from './src/context/feedback';
@@ -34,7 +36,9 @@ export function App({ services }: Props): ReactElement {
         <KeyboardProvider>
           <I18nextProvider i18n={wordingFor(services)}>
             <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-            <Notebook services={services} />
+            <LanguageDirection>
+              <Notebook services={services} />
+            </LanguageDirection>
           </I18nextProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
@@ -42,11 +46,28 @@ export function App({ services }: Props): ReactElement {
   );
 }
 
+function LanguageDirection({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const { i18n } = useTranslation();
+  return (
+    <DirectionContext value={i18n.dir(i18n.language)}>
+      {children}
+    </DirectionContext>
+  );
+}
+
 function Notebook({ services }: Props): ReactElement {
   const opening = useOpening(services);
   switch (opening.status) {
     case 'opening':
-      return <Screen />;
+      return (
+        <Screen>
+          <LateSpinner />
+        </Screen>
+      );
     case 'failed':
       return (
         <FeedbackProvider>

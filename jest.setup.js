@@ -1,5 +1,10 @@
 require('react-native-reanimated').setUpTests();
 
+// This phone asks for reduced motion. The browser tests run with motion.
+require('react-native').AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(
+  true,
+);
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { waitForOtherTabs } from './onlyTab';
+import { PageLanguage } from './PageLanguage';
 import { OtherTabNotice } from './workbench/OtherTabNotice';
 import { Workbench } from './workbench/Workbench';
 
@@ -8,12 +9,18 @@ const root = createRoot(document.getElementById('root')!);
 async function launchApp(): Promise<void> {
   await waitForOtherTabs(() => root.render(<OtherTabNotice />));
   // Loaded late, so that the page around the phone starts no stand-in of its own.
-  const [{ App }, { services }, { connectPanel }] = await Promise.all([
-    import('../App'),
-    import('./services'),
-    import('./panel/connect'),
-  ]);
-  root.render(<App services={services} />);
+  const [{ App }, { services }, { connectPanel }, { wordingFor }] =
+    await Promise.all([
+      import('../App'),
+      import('./services'),
+      import('./panel/connect'),
+      import('../src/notebook/wording'),
+    ]);
+  root.render(
+    <PageLanguage wording={wordingFor(services)}>
+      <App services={services} />
+    </PageLanguage>,
+  );
   await connectPanel(services);
 }
 

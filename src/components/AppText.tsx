@@ -1,30 +1,34 @@
 import type { ReactElement } from 'react';
-import {
-  I18nManager,
-  Text,
-  type TextProps,
-  type TextStyle,
-} from 'react-native';
+import { Text, type TextProps, type TextStyle } from 'react-native';
 import { typeScale, useTheme, type ColorRole } from '../theme';
-import { directionOf } from './direction';
+import { directionOf, useDirection } from './direction';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof typeScale;
   color?: ColorRole;
   /** The whole text, to take the direction from, when the children are spans. */
   plain?: string;
+  /** A note's words line up with the side where their script starts. A label stays beside its icon. */
+  ownSide?: boolean;
 }
 
 export function AppText({
   variant = 'body',
   color = 'text',
   plain = '',
+  ownSide = false,
   style,
   children,
   ...rest
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  const flow = flowOf(typeof children === 'string' ? children : plain);
+  const layout = useDirection();
+  const writingDirection =
+    directionOf(typeof children === 'string' ? children : plain) ?? layout;
+  const flow: TextStyle =
+    writingDirection === layout
+      ? { writingDirection }
+      : { writingDirection, textAlign: ownSide ? 'end' : 'start' };
   return (
     <Text
       {...rest}
@@ -33,12 +37,4 @@ export function AppText({
       {children}
     </Text>
   );
-}
-
-function flowOf(text: string): TextStyle | null {
-  const writingDirection = directionOf(text);
-  const layout = I18nManager.getConstants().isRTL ? 'rtl' : 'ltr';
-  if (!writingDirection || writingDirection === layout) return null;
-  // A mirrored layout swaps left and right, so "right" is the far side in both.
-  return { writingDirection, textAlign: 'right' };
 }

@@ -1,37 +1,46 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import Animated, { css } from 'react-native-reanimated';
+import { durations } from '../theme';
+import { LeavingContext, useStillness } from './motion';
 
-const rising = (distance: number) =>
-  css.keyframes({
-    from: { opacity: 0, transform: [{ translateY: distance }] },
-    to: { opacity: 1, transform: [{ translateY: 0 }] },
-  });
+function motionFrom(opacity: number, translateY: number | '100%') {
+  const away = { opacity, transform: [{ translateY }] };
+  return {
+    arrive: {
+      animationName: css.keyframes({ from: away }),
+      animationDuration: durations.arrive,
+      animationTimingFunction: 'ease-out',
+    },
+    leave: {
+      animationName: css.keyframes({ to: away }),
+      animationDuration: durations.leave,
+      animationTimingFunction: 'ease-in',
+      animationFillMode: 'forwards',
+    },
+  } as const;
+}
 
-const MOTIONS = { fade: rising(0), rise: rising(24), drop: rising(-8) };
+const MOTIONS = {
+  fade: motionFrom(0, 0),
+  rise: motionFrom(0, 24),
+  drop: motionFrom(0, -8),
+  slide: motionFrom(1, '100%'),
+};
 
 interface Props extends ViewProps {
   motion?: keyof typeof MOTIONS;
 }
 
-/** A view that arrives with a brief motion, unless the user has asked for less. */
+/** A view that arrives and leaves with a brief motion, unless the user has asked for less. */
 export function Appear({
   motion = 'fade',
   style,
   ...rest
 }: Props): ReactElement {
-  const still = useReducedMotion();
+  const still = useStillness();
+  const way = use(LeavingContext) ? 'leave' : 'arrive';
   return (
-    <Animated.View
-      {...rest}
-      style={[
-        style,
-        !still && {
-          animationName: MOTIONS[motion],
-          animationDuration: 160,
-          animationTimingFunction: 'ease-out',
-        },
-      ]}
-    />
+    <Animated.View {...rest} style={[style, !still && MOTIONS[motion][way]]} />
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { radii, spacing, themedSheet } from '../theme';
+import { radii, sizes, spacing, themedSheet } from '../theme';
 import { Appear } from './Appear';
 import { AppText } from './AppText';
 import { Overlay, type OverlayProps } from './Overlay';
+import { useRoom } from './useRoom';
 
 interface Props extends OverlayProps {
   title: string;
@@ -20,9 +21,10 @@ export function Dialog({
   ...overlay
 }: Props): ReactElement {
   const styles = useStyles();
+  const { short } = useRoom();
   return (
     <Overlay {...overlay} label={title} style={styles.centre}>
-      <Appear style={styles.card}>
+      <Appear style={[styles.card, short && styles.wide]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
@@ -63,6 +65,7 @@ const useStyles = themedSheet(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
+  wide: { maxWidth: sizes.sheet },
   content: { gap: spacing.md, padding: spacing.lg },
   actions: {
     flexDirection: 'row',

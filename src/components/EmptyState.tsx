@@ -5,6 +5,8 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import type { Action } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+import { useRoom } from './useRoom';
 
 interface Props {
   icon: IconName;
@@ -22,15 +24,28 @@ export function EmptyState({
   children,
 }: Props): ReactElement {
   const styles = useStyles();
+  const { short } = useRoom();
+  const failed = icon === 'warning';
+  useAnnouncement(failed || icon === 'search' ? title : undefined);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <View style={styles.badge}>
-        <Icon name={icon} size={40} color="onPrimaryContainer" />
-      </View>
-      <AppText variant="note" style={[styles.text, styles.title]}>
+      {!short && (
+        <View style={[styles.badge, failed && styles.failed]}>
+          <Icon
+            name={icon}
+            size={40}
+            color={failed ? 'error' : 'onPrimaryContainer'}
+          />
+        </View>
+      )}
+      <AppText
+        role={failed ? 'alert' : undefined}
+        variant="note"
+        style={[styles.text, styles.title]}
+      >
         {title}
       </AppText>
       {message !== undefined && (
@@ -58,6 +73,7 @@ const useStyles = themedSheet(colors => ({
     borderRadius: radii.pill,
     backgroundColor: colors.primaryContainer,
   },
+  failed: { backgroundColor: colors.raised },
   text: { width: '100%', maxWidth: 420, textAlign: 'center' },
   title: { fontWeight: '600' },
   action: { marginTop: spacing.sm },

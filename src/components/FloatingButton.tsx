@@ -4,9 +4,12 @@ import { radii, shadow, sizes, spacing } from '../theme';
 import { Button } from './Button';
 import type { TouchableProps } from './Touchable';
 
+/** From the foot of the screen to the top of the button. */
+export const FLOATING_BUTTON_REACH = sizes.floatingButton + spacing.md;
+
 /** For a list's content, so that its last row can scroll out from under the button. */
 export const clearOfFloatingButton = {
-  paddingBottom: sizes.floatingButton + spacing.xl,
+  paddingBottom: FLOATING_BUTTON_REACH + spacing.md,
 };
 
 export function FloatingButton({

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme, type ColorRole } from '../theme';
+import { useDirection } from './direction';
 import { GLYPHS } from './glyphs';
 
 export type IconName = keyof typeof GLYPHS;
@@ -23,7 +24,7 @@ export function Icon({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const Glyph = GLYPHS[name];
-  const mirrored = I18nManager.getConstants().isRTL && DIRECTIONAL.has(name);
+  const mirrored = useDirection() === 'rtl' && DIRECTIONAL.has(name);
   return (
     <View
       {...(label

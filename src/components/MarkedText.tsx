@@ -19,7 +19,7 @@ export function MarkedText({
 }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <AppText plain={text} suppressHighlighting {...rest}>
+    <AppText plain={text} ownSide suppressHighlighting {...rest}>
       {hits.flatMap((hit, index) => {
         const mark = isFaint?.(hit) ? 'faintHit' : 'hit';
         return [
@@ -41,6 +41,7 @@ const useStyles = themedSheet(colors => ({
     backgroundColor: colors.primary,
   },
   faintHit: {
+    textDecorationLine: 'underline',
     borderRadius: 3,
     color: colors.onPrimaryContainer,
     backgroundColor: colors.primaryContainer,

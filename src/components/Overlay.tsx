@@ -21,6 +21,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedSheet } from '../theme';
 import { Appear } from './Appear';
 import { Coverable, CoverContext } from './Cover';
+import { LeavingContext, useLeaving } from './motion';
 
 /**
  * What every overlay draws above its own content. A modal is a window of its
@@ -34,6 +35,8 @@ export interface OverlayProps {
   onClose: () => void;
   /** It has left the screen. Until then iOS cannot present a picker or another modal. */
   onClosed?: () => void;
+  /** An action is waiting for `onClosed`, so it leaves without motion. */
+  hurried?: boolean;
   /** Ignores a tap outside, which is too easy a way to lose what was typed. */
   holdsInput?: boolean;
   children?: ReactNode;
@@ -51,6 +54,7 @@ export function Overlay({
   onClose,
   onClosed,
   label,
+  hurried = false,
   holdsInput = false,
   dimmed = true,
   style,
@@ -60,47 +64,61 @@ export function Overlay({
   const insets = useSafeAreaInsets();
   const above = use(AboveOverlayContext);
   const shut = use(CoverContext) === 'shut';
+  const leaving = useLeaving(visible, hurried || shut);
   const contentRef = useClosing(visible, onClosed);
+  // Back must not undo the answer that is closing it.
+  const close = () => {
+    if (visible) onClose();
+  };
   return (
     <Modal
-      visible={visible && !shut}
+      visible={(visible || leaving) && !shut}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={close}
       aria-label={label}
     >
       <Coverable>
         <View
           ref={contentRef}
+          aria-hidden={leaving}
           style={styles.window}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={close}
         >
-          {dimmed && <Appear style={[StyleSheet.absoluteFill, styles.scrim]} />}
-          <Pressable
-            testID="backdrop"
-            accessible={false}
-            importantForAccessibility="no"
-            tabIndex={-1}
-            onPress={holdsInput ? () => Keyboard.dismiss() : onClose}
-            style={StyleSheet.absoluteFill}
-          />
-          <KeyboardAvoidingView behavior="padding" style={styles.passive}>
-            <View
-              style={[
-                styles.passive,
-                {
-                  marginTop: insets.top,
-                  marginHorizontal: Math.max(insets.left, insets.right),
-                },
-                style,
-              ]}
-            >
-              {children}
-            </View>
-          </KeyboardAvoidingView>
-          {above}
+          <LeavingContext value={leaving}>
+            {dimmed && (
+              <Appear style={[StyleSheet.absoluteFill, styles.scrim]} />
+            )}
+            <Pressable
+              testID="backdrop"
+              accessible={false}
+              importantForAccessibility="no"
+              tabIndex={-1}
+              onPress={holdsInput ? () => Keyboard.dismiss() : onClose}
+              style={StyleSheet.absoluteFill}
+            />
+            <KeyboardAvoidingView behavior="padding" style={styles.passive}>
+              <View
+                style={[
+                  styles.passive,
+                  {
+                    marginTop: insets.top,
+                    marginHorizontal: Math.max(insets.left, insets.right),
+                  },
+                  style,
+                ]}
+              >
+                {children}
+              </View>
+            </KeyboardAvoidingView>
+            {above}
+          </LeavingContext>
+          {/* Takes the second tap of a double tap. */}
+          {leaving && (
+            <View collapsable={false} style={StyleSheet.absoluteFill} />
+          )}
         </View>
       </Coverable>
     </Modal>

@@ -5,14 +5,10 @@ import {
   type ReactElement,
   type RefObject,
 } from 'react';
-import {
-  I18nManager,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme';
+import { useDirection } from './direction';
 import { Overlay, type OverlayProps } from './Overlay';
 
 export type Anchor = ComponentRef<typeof View>;
@@ -33,6 +29,7 @@ export function Popover({
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { width: screenWidth } = useWindowDimensions();
+  const mirrored = useDirection() === 'rtl';
   const [corner, setCorner] = useState<{ top: number; end: number }>();
 
   useLayoutEffect(() => {
@@ -40,12 +37,10 @@ export function Popover({
     anchorRef.current?.measure((_x, _y, width, height, left, top) =>
       setCorner({
         top: top + height,
-        end: I18nManager.getConstants().isRTL
-          ? left
-          : screenWidth - left - width,
+        end: mirrored ? left : screenWidth - left - width,
       }),
     );
-  }, [anchorRef, overlay.visible, screenWidth]);
+  }, [anchorRef, mirrored, overlay.visible, screenWidth]);
 
   const height = corner && corner.top - insets.top;
   const room = {

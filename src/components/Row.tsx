@@ -4,6 +4,7 @@ import { radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useRoom } from './useRoom';
 
 export interface RowProps extends TouchableProps {
   label: string;
@@ -33,10 +34,12 @@ export function Row({
   style,
   ...touch
 }: RowProps): ReactElement {
+  const { largeText } = useRoom();
   const content = (
     <>
-      {icon ? <Icon name={icon} size={22} color="muted" /> : leading}
-      <View style={styles.words}>
+      {icon && !largeText && <Icon name={icon} size={22} color="muted" />}
+      {leading}
+      <View style={[styles.words, largeText && styles.largeWords]}>
         <AppText variant={selected ? 'strong' : 'body'}>{label}</AppText>
         {detail !== undefined && (
           <AppText variant="detail" color="muted">
@@ -50,7 +53,12 @@ export function Row({
       {chevron && <Icon name="forward" size={20} color="muted" />}
     </>
   );
-  if (!touch.onPress) return <View style={[styles.row, style]}>{content}</View>;
+  if (!touch.onPress)
+    return (
+      <View style={[styles.row, largeText && styles.wrapping, style]}>
+        {content}
+      </View>
+    );
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
@@ -73,6 +81,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radii.button,
   },
+  wrapping: { flexWrap: 'wrap' },
   words: { flex: 1 },
+  largeWords: { minWidth: '38%' },
   value: { maxWidth: '55%' },
 });

@@ -14,7 +14,7 @@ import {
   useTheme,
 } from '../theme';
 import { AppText } from './AppText';
-import { directionOf } from './direction';
+import { directionOf, useDirection } from './direction';
 import { useAnnouncement } from './useAnnouncement';
 
 /** True around fields whose words the keyboard should neither suggest nor check. */
@@ -41,6 +41,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const isPrivate = use(PrivateTypingContext);
+  const layout = useDirection();
   useAnnouncement(error);
   const input = (
     <TextInput
@@ -61,7 +62,8 @@ export function TextField({
         bare ? styles.bare : styles.box,
         error !== undefined && styles.invalid,
         {
-          writingDirection: directionOf(rest.value ?? rest.defaultValue ?? ''),
+          writingDirection:
+            directionOf(rest.value ?? rest.defaultValue ?? '') ?? layout,
         },
         style,
       ]}

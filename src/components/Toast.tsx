@@ -8,17 +8,21 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import type { Action } from './Touchable';
 
-const ABOVE_TABS = sizes.tabBar + sizes.floatingButton + spacing.lg;
-const ABOVE_TOOLBAR = sizes.target + spacing.lg;
-
 interface Props {
   message: string;
   action?: Action;
   /** The top is for when a sheet or a dialog has the foot of the screen. */
   edge: 'top' | 'bottom';
+  /** The height of the bars and buttons at the foot of the screen. */
+  clearance: number;
 }
 
-export function Toast({ message, action, edge }: Props): ReactElement {
+export function Toast({
+  message,
+  action,
+  edge,
+  clearance,
+}: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboardState(state =>
@@ -28,10 +32,7 @@ export function Toast({ message, action, edge }: Props): ReactElement {
     edge === 'top'
       ? { top: insets.top + spacing.md }
       : {
-          bottom:
-            keyboard > 0
-              ? keyboard + ABOVE_TOOLBAR
-              : insets.bottom + ABOVE_TABS,
+          bottom: Math.max(keyboard, insets.bottom) + clearance + spacing.md,
         };
   return (
     <View style={[styles.lane, action ? styles.live : styles.inert, place]}>
@@ -62,11 +63,18 @@ const useStyles = themedSheet(colors => ({
   toast: {
     ...shadow,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     width: '100%',
     maxWidth: sizes.sheet,
     borderRadius: radii.chip,
     backgroundColor: colors.inverse,
   },
-  message: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: 14 },
+  message: {
+    flexGrow: 1,
+    flexBasis: '55%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: 14,
+  },
 }));

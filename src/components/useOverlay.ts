@@ -3,29 +3,32 @@ import type { OverlayProps } from './Overlay';
 
 interface OverlayControl {
   /** To spread on a Dialog, a Sheet or an Overlay. */
-  props: Pick<OverlayProps, 'visible' | 'onClose' | 'onClosed'>;
+  props: Pick<OverlayProps, 'visible' | 'hurried' | 'onClose' | 'onClosed'>;
   open: () => void;
   /** Closes the overlay, and runs `action` once it has left the screen. */
   closeThen: (action: () => void) => void;
 }
 
 export function useOverlay(): OverlayControl {
-  const [visible, setVisible] = useState(false);
+  const [stage, setStage] = useState<'open' | 'dismissed' | 'chosen'>(
+    'dismissed',
+  );
   const pendingRef = useRef<() => void>(null);
   return {
     props: {
-      visible,
-      onClose: () => setVisible(false),
+      visible: stage === 'open',
+      hurried: stage === 'chosen',
+      onClose: () => setStage('dismissed'),
       onClosed: () => {
         const action = pendingRef.current;
         pendingRef.current = null;
         action?.();
       },
     },
-    open: () => setVisible(true),
+    open: () => setStage('open'),
     closeThen: action => {
       pendingRef.current = action;
-      setVisible(false);
+      setStage('chosen');
     },
   };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   use,
@@ -12,12 +13,14 @@ import { AccessibilityInfo } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { ConfirmDialog, type Question } from '../components/ConfirmDialog';
 import { CoverContext } from '../components/Cover';
+import { LeavingContext } from '../components/motion';
 import { AboveOverlayContext } from '../components/Overlay';
 import { Toast } from '../components/Toast';
 import type { Action } from '../components/Touchable';
 import { newId } from '../model/id';
 import { SealBroken } from '../ports/sealer';
 import { StorageFull } from '../store/errors';
+import { durations } from '../theme';
 
 const TOAST_MS = 4000;
 const TOAST_WITH_ACTION_MS = 8000;
@@ -53,6 +56,9 @@ interface Board {
   /** The open overlays, lowest first. */
   readonly overlays: readonly string[];
   readonly notice: Notice | null;
+  readonly fading: boolean;
+  /** The bars and buttons stacked at the foot of the screen in view. */
+  readonly clearances: readonly { readonly height: number }[];
   readonly questions: readonly Asked[];
 }
 
@@ -70,6 +76,7 @@ export function useFeedback(): Feedback {
   const toast: Feedback['toast'] = (message, action) =>
     board.setState(({ overlays }) => ({
       notice: { message, action, over: overlays },
+      fading: false,
     }));
   return {
     toast,
@@ -108,6 +115,23 @@ export function useFeedback(): Feedback {
   };
 }
 
+/** Lifts toasts by `height` while this screen is in view, to clear a bar or a button at its foot. */
+export function useToastClearance(height: number): void {
+  const board = useBoard();
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused) return;
+    const claim = { height };
+    board.setState(({ clearances }) => ({
+      clearances: [...clearances, claim],
+    }));
+    return () =>
+      board.setState(({ clearances }) => ({
+        clearances: clearances.filter(other => other !== claim),
+      }));
+  }, [board, focused, height]);
+}
+
 /** The wording for a write that failed. */
 export function failureKey(
   error: unknown,
@@ -122,7 +146,13 @@ export function FeedbackProvider({
   children: ReactNode;
 }): ReactElement {
   const [board] = useState(() =>
-    createStore<Board>(() => ({ overlays: [], notice: null, questions: [] })),
+    createStore<Board>(() => ({
+      overlays: [],
+      notice: null,
+      fading: false,
+      clearances: [],
+      questions: [],
+    })),
   );
   const notice = useStore(board, state => state.notice);
   const covering = use(CoverContext);
@@ -130,14 +160,18 @@ export function FeedbackProvider({
   useEffect(() => {
     if (!notice || covering !== 'none') return;
     AccessibilityInfo.announceForAccessibility(notice.message);
-    const timer = setTimeout(
-      () => board.setState({ notice: null }),
-      Math.max(
-        notice.action ? TOAST_WITH_ACTION_MS : TOAST_MS,
-        notice.message.length * READING_MS_PER_CHARACTER,
-      ),
+    const lasts = Math.max(
+      notice.action ? TOAST_WITH_ACTION_MS : TOAST_MS,
+      notice.message.length * READING_MS_PER_CHARACTER,
     );
-    return () => clearTimeout(timer);
+    const timers = [
+      setTimeout(
+        () => board.setState({ fading: true }),
+        lasts - durations.leave,
+      ),
+      setTimeout(() => board.setState({ notice: null }), lasts),
+    ];
+    return () => timers.forEach(timer => clearTimeout(timer));
   }, [board, notice, covering]);
 
   useEffect(() => {
@@ -173,7 +207,9 @@ function OverlayOutlet(): ReactElement {
 /** Draws what was posted while this overlay, or the app beneath them all, was topmost. */
 function Outlet({ overlay }: { overlay?: string }): ReactElement | null {
   const board = useBoard();
-  const { overlays, notice, questions } = useStore(board);
+  const { overlays, notice, fading, clearances, questions } = useStore(board);
+  // A toast waits for a leaving overlay, rather than flash at its top and jump.
+  const overlayLeaving = use(LeavingContext);
   if (use(CoverContext) === 'shut') return null;
   const [asked] = questions;
   const isHere = ({ over }: Posted) =>
@@ -181,20 +217,23 @@ function Outlet({ overlay }: { overlay?: string }): ReactElement | null {
   const action = notice?.action;
   return (
     <>
-      {notice && isHere(notice) && (
-        <Toast
-          message={notice.message}
-          edge={overlay ? 'top' : 'bottom'}
-          action={
-            action && {
-              label: action.label,
-              onPress: () => {
-                board.setState({ notice: null });
-                action.onPress();
-              },
+      {notice && isHere(notice) && !overlayLeaving && (
+        <LeavingContext value={fading}>
+          <Toast
+            message={notice.message}
+            edge={overlay ? 'top' : 'bottom'}
+            clearance={clearances.reduce((sum, { height }) => sum + height, 0)}
+            action={
+              action && {
+                label: action.label,
+                onPress: () => {
+                  board.setState({ notice: null });
+                  action.onPress();
+                },
+              }
             }
-          }
-        />
+          />
+        </LeavingContext>
       )}
       {asked && isHere(asked) && (
         <ConfirmDialog

@@ -33,7 +33,7 @@ export interface NoteWindow {
   /** The query that the slots answer. It trails the filter while a read is under way. */
   readonly query: NoteQuery | undefined;
   readonly slots: readonly Slot[];
-  readonly failed: boolean;
+  readonly error: Error | null;
   readonly retry: () => void;
   readonly reachEnd: () => void;
   /** Tells which slot is at the top of the screen. It may be kept across renders. */
@@ -51,7 +51,7 @@ export function useNoteWindow(filter: NoteFilter): NoteWindow {
   const [range, setRange] = useState({ ...TOP, key });
   if (range.key !== key) setRange({ ...TOP, key });
 
-  const { data, isError, isPlaceholderData, refetch } = useQuery({
+  const { data, error, isPlaceholderData, refetch } = useQuery({
     queryKey: [
       'notes',
       'window',
@@ -80,7 +80,7 @@ export function useNoteWindow(filter: NoteFilter): NoteWindow {
   return {
     query: data?.query,
     slots: withoutRepeats([...passed, ...held]),
-    failed: isError,
+    error,
     retry: () => void refetch(),
     reachEnd: () => {
       const first = data?.pages[0];

@@ -5,6 +5,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, useState, type ReactElement } from 'react';
 import { CoverContext } from '../components/Cover';
+import { useDirection } from '../components/direction';
 import { AudioNotices } from '../screens/editor/audio/AudioNotices';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
@@ -47,10 +48,12 @@ interface Props {
 function Screens({ place, onMove }: Props): ReactElement {
   const inView = use(CoverContext) === 'none';
   const theme = useTheme().navigation;
+  const direction = useDirection();
   const [ready, setReady] = useState(false);
   return (
     <NavigationContainer
       theme={theme}
+      direction={direction}
       initialState={place}
       onStateChange={onMove}
       documentTitle={{ enabled: false }}

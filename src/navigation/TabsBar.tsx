@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
+import { useRoom } from '../components/useRoom';
+import { useToastClearance } from '../context/feedback';
 import { radii, sizes, spacing, themedSheet } from '../theme';
 import type { TabRoutes } from './types';
 
@@ -23,9 +25,12 @@ export function TabsBar({
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { short } = useRoom();
+  const minHeight = short ? sizes.target + spacing.sm : sizes.tabBar;
+  useToastClearance(minHeight);
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View role="tablist" style={[styles.tabs, { minHeight }]}>
         {state.routes.map((route, index) => {
           const area = AREAS[route.name as keyof TabRoutes];
           const current = index === state.index;
@@ -43,7 +48,7 @@ export function TabsBar({
               role="tab"
               aria-selected={current}
               onPress={press}
-              style={styles.tab}
+              style={[styles.tab, short && styles.shortTab]}
             >
               <View style={[styles.pill, current && styles.currentPill]}>
                 <Icon
@@ -55,8 +60,8 @@ export function TabsBar({
                 variant="caption"
                 color={current ? 'text' : 'muted'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.5}
-                style={current && styles.currentLabel}
+                maxFontSizeMultiplier={1.3}
+                style={[styles.label, current && styles.currentLabel]}
               >
                 {t(`${area}.title`)}
               </AppText>
@@ -74,7 +79,6 @@ const useStyles = themedSheet(colors => ({
     flexDirection: 'row',
     width: '100%',
     maxWidth: sizes.sheet,
-    minHeight: sizes.tabBar,
     padding: spacing.xs,
   },
   tab: {
@@ -84,6 +88,7 @@ const useStyles = themedSheet(colors => ({
     gap: spacing.xs,
     borderRadius: radii.button,
   },
+  shortTab: { flexDirection: 'row', gap: spacing.sm },
   pill: {
     paddingHorizontal: 20,
     paddingVertical: spacing.xs,
@@ -91,5 +96,6 @@ const useStyles = themedSheet(colors => ({
     overflow: 'hidden',
   },
   currentPill: { backgroundColor: colors.primaryContainer },
+  label: { flexShrink: 1 },
   currentLabel: { fontWeight: '600' },
 }));

@@ -82,6 +82,9 @@ export const sizes = {
   sheet: 560,
 } as const;
 
+/** In milliseconds. */
+export const durations = { arrive: 180, leave: 120 } as const;
+
 export const shadow = { boxShadow: '0 2px 8px #00000033' } as const;
 
 export const typeScale = {

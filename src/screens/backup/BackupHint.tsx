@@ -55,6 +55,10 @@ export function BackupHint(): ReactElement | null {
 
 const useStyles = themedSheet(colors => ({
   hint: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
     marginHorizontal: spacing.md,
     marginBottom: spacing.sm,
     padding: spacing.xs,
@@ -63,12 +67,15 @@ const useStyles = themedSheet(colors => ({
   },
   message: {
     flexDirection: 'row',
+    flexGrow: 1,
+    flexBasis: 260,
     gap: 12,
-    paddingTop: 12,
+    paddingVertical: spacing.sm,
     paddingHorizontal: 12,
   },
   text: { flex: 1 },
   actions: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Dot } from '../../components/Dot';
 import { Touchable } from '../../components/Touchable';
+import { useRoom } from '../../components/useRoom';
 import { CATEGORY_COLORS, radii, spacing, themedSheet } from '../../theme';
 
 interface Props {
@@ -13,6 +14,7 @@ interface Props {
 export function ColorPicker({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { short } = useRoom();
   return (
     <View
       role="radiogroup"
@@ -20,7 +22,7 @@ export function ColorPicker({ value, onChange }: Props): ReactElement {
       style={styles.grid}
     >
       {CATEGORY_COLORS.map(({ name, hex }) => (
-        <View key={name} style={styles.cell}>
+        <View key={name} style={[styles.cell, short && styles.inOneRow]}>
           <Touchable
             role="radio"
             aria-label={t(`categories.colours.${name}`)}
@@ -39,6 +41,7 @@ export function ColorPicker({ value, onChange }: Props): ReactElement {
 const useStyles = themedSheet(colors => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   cell: { width: '25%', alignItems: 'center' },
+  inOneRow: { width: '12.5%' },
   swatch: {
     alignItems: 'center',
     justifyContent: 'center',

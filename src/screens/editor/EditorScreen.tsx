@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { LateSpinner } from '../../components/Spinner';
 import { useFeedback } from '../../context/feedback';
 import type { ScreenProps, StackRoutes } from '../../navigation/types';
 import { useOpenEditor } from '../../navigation/useOpenEditor';
@@ -53,10 +54,10 @@ function Visit({ params, onRetry }: VisitProps): ReactElement {
   if (opening === 'locked') {
     return <LockedNote id={params.noteId} onOpened={onRetry} />;
   }
-  // A note loads while the screen slides in, so a spinner would only flash.
   return (
     <Screen>
       <Header onBack={() => navigation.goBack()} />
+      {opening === 'loading' && <LateSpinner />}
       {opening === 'damaged' && (
         <EmptyState
           icon="warning"

@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Appear } from '../../components/Appear';
 import { Button } from '../../components/Button';
-import { FloatingButton } from '../../components/FloatingButton';
+import {
+  FLOATING_BUTTON_REACH,
+  FloatingButton,
+} from '../../components/FloatingButton';
 import { IconButton } from '../../components/IconButton';
 import { Popover, type Anchor } from '../../components/Popover';
 import { useOverlay } from '../../components/useOverlay';
+import { useToastClearance } from '../../context/feedback';
 import { NOTE_TYPES, type NoteType } from '../../model/note';
 import { radii, sizes, spacing } from '../../theme';
 
@@ -20,6 +24,7 @@ export function NewNoteMenu({
   const buttonRef = useRef<Anchor>(null);
   const { width, height } = useWindowDimensions();
   const { visible, onClose } = overlay.props;
+  useToastClearance(FLOATING_BUTTON_REACH);
   return (
     <>
       <FloatingButton

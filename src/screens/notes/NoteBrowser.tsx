@@ -5,10 +5,13 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { EmptyState } from '../../components/EmptyState';
 import type { MenuItem } from '../../components/Menu';
+import { LateSpinner } from '../../components/Spinner';
 import { useNoteWindow } from '../../context/noteWindow';
 import type { NoteQuery, Shelf } from '../../model/listing';
+import { DatabaseDamaged } from '../../store/errors';
 import { spacing } from '../../theme';
 import { SaveFailureBanner } from '../editor/frame/SaveFailureBanner';
+import { DamagedFile } from '../startup/DamagedFile';
 import { CategoryChips } from './CategoryChips';
 import { NoteList } from './NoteList';
 import { NothingToShow } from './NothingToShow';
@@ -84,15 +87,20 @@ export function NoteBrowser({
           )}
         </View>
       )}
-      {notes.failed && (
-        <EmptyState
-          icon="warning"
-          title={t('notes.unreadable')}
-          action={{ label: t('common.retry'), onPress: notes.retry }}
-        />
+      {!query && !notes.error && <LateSpinner />}
+      {notes.error instanceof DatabaseDamaged ? (
+        <DamagedFile onRetry={notes.retry} />
+      ) : (
+        notes.error && (
+          <EmptyState
+            icon="warning"
+            title={t('notes.unreadable')}
+            action={{ label: t('common.retry'), onPress: notes.retry }}
+          />
+        )
       )}
       {query &&
-        !notes.failed &&
+        !notes.error &&
         (empty ? (
           <KeyboardAvoidingView
             automaticOffset

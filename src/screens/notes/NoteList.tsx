@@ -2,7 +2,9 @@ import { useScrollToTop } from '@react-navigation/native';
 import { hashKey } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, Keyboard } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { clearOfFloatingButton } from '../../components/FloatingButton';
+import { useRowMotion } from '../../components/motion';
 import { useCategories } from '../../context/categories';
 import type { NoteWindow, Slot } from '../../context/noteWindow';
 import type { NoteQuery } from '../../model/listing';
@@ -27,6 +29,7 @@ export function NoteList({
 }: Props): ReactElement {
   const categories = useCategories();
   const now = useNow();
+  const rowMotion = useRowMotion();
   const listRef = useRef<FlatList<Slot>>(null);
   useScrollToTop(listRef);
 
@@ -47,7 +50,7 @@ export function NoteList({
   const typing = Boolean(query.search) && scrolled !== shown;
 
   return (
-    <FlatList
+    <Animated.FlatList
       ref={listRef}
       testID="note-list"
       data={notes.slots}
@@ -67,6 +70,7 @@ export function NoteList({
           <BlankRow />
         )
       }
+      itemLayoutAnimation={query.search ? undefined : rowMotion}
       ListHeaderComponent={header}
       windowSize={typing ? 2 : 5}
       onEndReached={notes.reachEnd}

@@ -10,12 +10,15 @@ import { useFeedback } from '../../context/feedback';
 import { useNoteActions } from '../../context/noteActions';
 import { useNotebook } from '../../context/notebook';
 import type { NoteQuery } from '../../model/listing';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { CategorySheet } from '../categories/CategorySheet';
 import type { Selection } from './useSelection';
 
-/** The count, and the buttons that close, select all and open the menu. */
-const FIXED_WIDTH = 96 + 3 * sizes.target;
+/** The margins, and the buttons that close, select all and open the menu. */
+const FIXED_WIDTH = spacing.sm + 3 * sizes.target;
+const LETTER_WIDTH = 8.8;
+const LEAST_LETTERS = 10;
+const LARGEST_COUNT = 1.3;
 
 interface Props {
   query: NoteQuery;
@@ -41,8 +44,14 @@ export function SelectionBar({ query, selection }: Props): ReactElement {
     },
   }).map(action => ({ ...action, disabled: ids.length === 0 }));
 
-  const room =
-    Math.floor((width - FIXED_WIDTH) / sizes.target) - (fontScale > 1 ? 1 : 0);
+  // Buttons move to the menu until the count needs no break inside a word.
+  const count = t('notes.selected', { count: ids.length });
+  const letters = Math.max(
+    LEAST_LETTERS,
+    ...count.split(' ').map(word => word.length),
+  );
+  const needed = letters * LETTER_WIDTH * Math.min(fontScale, LARGEST_COUNT);
+  const room = Math.floor((width - FIXED_WIDTH - needed) / sizes.target);
   const buttons = actions
     .filter(action => action.prominent)
     .slice(-Math.max(1, room));
@@ -64,9 +73,9 @@ export function SelectionBar({ query, selection }: Props): ReactElement {
           role="heading"
           aria-live="polite"
           variant="strong"
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={room < 1 ? 1 : LARGEST_COUNT}
         >
-          {t('notes.selected', { count: ids.length })}
+          {count}
         </AppText>
       }
     >

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { IDLE } from '../../../audio/recording';
 import type { AudioDraft } from '../../../audio/take';
 import { Banner } from '../../../components/Banner';
+import { useRoom } from '../../../components/useRoom';
 import { useFeedback } from '../../../context/feedback';
 import { useNotebook } from '../../../context/notebook';
 import { spacing } from '../../../theme';
@@ -19,17 +20,20 @@ interface Props {
 
 export function AudioEditor({ draft }: Props): ReactElement {
   const { recording } = useNotebook().audio;
+  const { short } = useRoom();
   useEffect(() => () => void recording.leave(draft.id), [recording, draft]);
   return (
-    <EditorFrame draft={draft} headingInBody>
+    <EditorFrame draft={draft} headingInBody titleInHeader={short}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >
-        <View style={styles.heading}>
-          <NoteHeading draft={draft} />
-        </View>
+        {!short && (
+          <View style={styles.heading}>
+            <NoteHeading draft={draft} />
+          </View>
+        )}
         <AudioContent draft={draft} />
       </ScrollView>
     </EditorFrame>

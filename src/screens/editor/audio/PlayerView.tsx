@@ -12,7 +12,7 @@ import { useFormat } from '../../../i18n/format';
 import type { Clip } from '../../../model/note';
 import { radii, spacing, themedSheet } from '../../../theme';
 import { SeekBar } from './SeekBar';
-import { timeline } from './timeline';
+import { useTimeline } from './timeline';
 
 interface Props {
   noteId: string;
@@ -25,6 +25,7 @@ export function PlayerView({ noteId, clip, onRecord }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const timeline = useTimeline();
   const { width, height } = useWindowDimensions();
   const { confirm } = useFeedback();
   const { audio } = useNotebook();
@@ -65,7 +66,7 @@ export function PlayerView({ noteId, clip, onRecord }: Props): ReactElement {
           positionMs={positionMs}
           onSeek={ms => void playback.seek(ms)}
         />
-        <View style={styles.transport}>
+        <View style={[styles.transport, timeline]}>
           {skipButton('skipBack', -SKIP_MS)}
           <IconButton
             variant="filled"
@@ -109,7 +110,6 @@ const useStyles = themedSheet(colors => ({
     backgroundColor: colors.surface,
   },
   transport: {
-    ...timeline,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,

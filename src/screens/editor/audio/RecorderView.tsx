@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SHORTEST_MS, type RecordingState } from '../../../audio/recording';
 import { AppText } from '../../../components/AppText';
 import { Dot } from '../../../components/Dot';
 import { IconButton } from '../../../components/IconButton';
+import { useToastClearance } from '../../../context/feedback';
 import { useNotebook } from '../../../context/notebook';
 import { useFormat } from '../../../i18n/format';
 import { spacing, useTheme } from '../../../theme';
@@ -27,13 +28,16 @@ export function RecorderView({
   const { colors } = useTheme();
   const { recording } = useNotebook().audio;
   const { width, height } = useWindowDimensions();
+  const sideways = width > height;
+  const [controlsHeight, setControlsHeight] = useState(0);
+  useToastClearance(sideways ? 0 : (controlsHeight + MAIN_BUTTON) / 2);
   const live = phase === 'recording';
   const paused = phase === 'paused';
   const begun = live || paused || phase === 'saving';
   const ready = (live || paused) && elapsedMs >= SHORTEST_MS;
 
   return (
-    <View style={[styles.recorder, width > height && styles.sideways]}>
+    <View style={[styles.recorder, sideways && styles.sideways]}>
       <View style={styles.display}>
         <AppText
           role="timer"
@@ -55,7 +59,10 @@ export function RecorderView({
         </View>
         <LiveLevels levels={levels} live={live} />
       </View>
-      <View style={styles.controls}>
+      <View
+        onLayout={event => setControlsHeight(event.nativeEvent.layout.height)}
+        style={styles.controls}
+      >
         <View style={styles.side}>
           {begun && (
             <IconButton

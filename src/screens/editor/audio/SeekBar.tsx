@@ -5,7 +5,7 @@ import { outline } from '../../../audio/levels';
 import { AppText } from '../../../components/AppText';
 import { useFormat } from '../../../i18n/format';
 import { spacing } from '../../../theme';
-import { timeline } from './timeline';
+import { useTimeline } from './timeline';
 import { barsIn, Waveform } from './Waveform';
 
 const READER_STEPS = 20;
@@ -26,6 +26,7 @@ export function SeekBar({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const timeline = useTimeline();
   const [width, setWidth] = useState(0);
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
   const edgeRef = useRef(0);
@@ -80,7 +81,7 @@ export function SeekBar({
           width={width}
         />
       </View>
-      <View aria-hidden style={styles.times}>
+      <View aria-hidden style={[styles.times, timeline]}>
         {Object.entries({ position, duration }).map(([name, time]) => (
           <AppText
             key={name}
@@ -98,6 +99,6 @@ export function SeekBar({
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
-  times: { ...timeline, justifyContent: 'space-between' },
+  times: { justifyContent: 'space-between' },
   time: { fontVariant: ['tabular-nums'], userSelect: 'none' },
 });

@@ -1,6 +1,7 @@
-import { I18nManager } from 'react-native';
+import type { ViewStyle } from 'react-native';
+import { useDirection } from '../../../components/direction';
 
-/** Time runs from left to right in every language, so these rows undo the mirroring. */
-export const timeline = {
-  flexDirection: I18nManager.getConstants().isRTL ? 'row-reverse' : 'row',
-} as const;
+/** Time runs from left to right in every language, so a row with this style undoes the mirroring. */
+export function useTimeline(): ViewStyle {
+  return { flexDirection: useDirection() === 'rtl' ? 'row-reverse' : 'row' };
+}

@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
+import { useDirection } from '../../../components/direction';
 import { sizes } from '../../../theme';
 import { TOOLBAR_HEIGHT } from '../frame/measures';
 import type { Find } from '../tools/useFind';
@@ -32,6 +33,7 @@ interface Props {
 
 export function ItemList({ checklist, outline, find }: Props): ReactElement {
   const { matches, index, setSearch } = find;
+  const mirrored = useDirection() === 'rtl';
   const finding = find.search !== null;
   const current = matches[index];
   const cursorId = useStore(checklist.cursor, cursor => cursor.id);
@@ -101,7 +103,7 @@ export function ItemList({ checklist, outline, find }: Props): ReactElement {
         onDragEnd={drop}
         animationConfig={DROP_SPRING}
         dragHitSlop={
-          I18nManager.getConstants().isRTL
+          mirrored
             ? { right: 0, width: sizes.target }
             : { left: 0, width: sizes.target }
         }

@@ -1,12 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { I18nManager, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useStore } from 'zustand';
+import { useDirection } from '../../../components/direction';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { isBlank } from '../../../model/content';
-import { shadow, sizes, themedSheet } from '../../../theme';
+import { shadow, sizes, themedSheet, typeScale } from '../../../theme';
 import { ItemText, type Found } from './ItemText';
 import { followItem } from './selectors';
 import type { Checklist } from './useChecklist';
@@ -24,7 +25,7 @@ interface Props {
 export function ItemRow(props: Props): ReactElement {
   const styles = useStyles();
   const { checklist, id, lifted } = props;
-  const mirrored = I18nManager.getConstants().isRTL;
+  const mirrored = useDirection() === 'rtl';
   const bin = () => (
     <View style={styles.bin}>
       <Icon name="delete" color="onError" />
@@ -58,6 +59,12 @@ function Item({
   const selector = useMemo(() => followItem(id), [id]);
   const item = useStore(checklist.draft.state, selector);
   const isCurrent = useStore(checklist.cursor, cursor => cursor.id === id);
+  // The controls stay level with the first line as the text grows.
+  const grown = Math.max(0, useWindowDimensions().fontScale - 1);
+  const control = [
+    styles.control,
+    { marginTop: (grown * typeScale.note.lineHeight) / 2 },
+  ];
   const actions = [
     {
       name: 'moveUp',
@@ -92,7 +99,7 @@ function Item({
           // A key press has no finger whose lifting would end the drag.
           if (!('key' in nativeEvent)) onLift();
         }}
-        style={styles.control}
+        style={control}
       >
         <Icon name="drag" size={20} color="outline" />
       </Touchable>
@@ -101,7 +108,7 @@ function Item({
         aria-label={name}
         aria-checked={item.checked}
         onPress={() => checklist.check(id, !item.checked)}
-        style={styles.control}
+        style={control}
       >
         <View style={[styles.box, item.checked && styles.ticked]}>
           {item.checked && <Icon name="check" size={16} color="onPrimary" />}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { Header } from '../../../components/Header';
 import { Menu, type MenuItem } from '../../../components/Menu';
 import { Screen } from '../../../components/Screen';
+import { useToastClearance } from '../../../context/feedback';
 import { useNoteActions } from '../../../context/noteActions';
 import type { Draft } from '../../../editing/Draft';
 import { sizes, themedSheet } from '../../../theme';
@@ -68,9 +69,23 @@ export function EditorFrame({
           offset={{ opened: insets.bottom }}
           style={[styles.footer, clearance]}
         >
-          <View style={styles.column}>{footer}</View>
+          <FooterColumn>{footer}</FooterColumn>
         </KeyboardStickyView>
       ) : null}
+    </View>
+  );
+}
+
+function FooterColumn({ children }: Pick<Props, 'children'>): ReactElement {
+  const styles = useStyles();
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
+  return (
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={styles.column}
+    >
+      {children}
     </View>
   );
 }

@@ -91,6 +91,7 @@ function SearchedPassage({
       {current && isHere(current) && (
         // A span reports no position, but the text up to it is as tall as the span is far down.
         <AppText
+          ownSide
           key={current.end}
           aria-hidden
           variant="note"

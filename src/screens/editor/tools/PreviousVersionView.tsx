@@ -86,10 +86,12 @@ export function PreviousVersionView({ draft, onDone }: Props): ReactElement {
         />
       </View>
       <View style={styles.page}>
-        <AppText selectable variant="strong">
+        <AppText ownSide selectable variant="strong">
           {displayTitle(t, { title, type: body.type })}
         </AppText>
-        <AppText selectable>{readableText(body)}</AppText>
+        <AppText ownSide selectable>
+          {readableText(body)}
+        </AppText>
       </View>
     </View>
   );
