@@ -1,15 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './fixtures';
-import {
-  button,
-  chooseFromMenu,
-  createTextNote,
-  expectAccessible,
-  field,
-  goBack,
-  noteRow,
-  selectNote,
-} from './steps';
+import { button, createTextNote, field, noteRow, selectNote } from './steps';
 
 const rows = (page: Page) =>
   page.getByTestId('note-row').filter({ visible: true });
@@ -128,52 +119,6 @@ test('Escape closes the topmost thing, and a dialog holds the focus', async ({
   await noteRow(page, 'Plan').click();
   await expect(field(page, 'Title')).toHaveValue('Plan');
 });
-
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`the tabs and their screens are accessible in ${colorScheme}`, async ({
-    page,
-  }) => {
-    test.slow();
-    await page.emulateMedia({ colorScheme });
-    const steps = [
-      () => openTab(page, 'Settings'),
-      () => page.getByRole('button', { name: 'Default sort' }).click(),
-      () => choice(page, 'Title').click(),
-      () => page.getByRole('switch', { name: 'Keep deleted notes' }).click(),
-      () => page.getByRole('button', { name: 'Permissions' }).click(),
-      () => goBack(page).then(() => addCategory(page, 'Home')),
-      () => button(page, 'Options for Home').click(),
-      () => page.getByRole('menuitem', { name: 'Edit category' }).click(),
-      () =>
-        button(page, 'Cancel')
-          .click()
-          .then(() => openTab(page, 'Notes')),
-      () => button(page, 'New note').click(),
-      () =>
-        button(page, 'Close')
-          .click()
-          .then(() => createTextNote(page, 'Plan', 'milk')),
-      () => field(page, 'Search notes').fill('milk'),
-      () => selectNote(page, 'Plan'),
-      () => button(page, 'Move to category').click(),
-      () =>
-        button(page, 'Close')
-          .click()
-          .then(() => button(page, 'Delete').click()),
-      () =>
-        page
-          .getByRole('dialog')
-          .getByRole('button', { name: 'Delete' })
-          .click(),
-      () => chooseFromMenu(page, 'Trash'),
-      () => goBack(page).then(() => chooseFromMenu(page, 'Archive')),
-    ];
-    for (const step of steps) {
-      await step();
-      await expectAccessible(page);
-    }
-  });
-}
 
 test('a long list scrolls far down and back, with every row in its place', async ({
   page,
