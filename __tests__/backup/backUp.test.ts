@@ -18,7 +18,7 @@ import {
   PASSPHRASE,
   text,
 } from '../../test/backup/notebooks';
-import { withFlippedBit } from '../../test/backup/streams';
+import { withFlippedBit } from '../../test/streams';
 
 async function expectToSurvive(old, passphrase?: string | null) {
   const { bytes } = await old.backUp(passphrase);

@@ -4,7 +4,7 @@ import { faultOf } from '../../src/backup/faults';
 import { newNote } from '../../src/model/content';
 import { clipPath } from '../../src/model/paths';
 import { DAY, NOW, openRig, text } from '../../test/backup/notebooks';
-import { withFlippedBit } from '../../test/backup/streams';
+import { withFlippedBit } from '../../test/streams';
 
 const SECRET = 'quokkaberry';
 const TRACES = /quokkaberry|777\.7/;

@@ -12,11 +12,7 @@ import {
   PASSPHRASE,
   text,
 } from '../../test/backup/notebooks';
-import {
-  inPieces,
-  memorySink,
-  withFlippedBit,
-} from '../../test/backup/streams';
+import { inPieces, memorySink, withFlippedBit } from '../../test/streams';
 
 const STROKE = { color: '#26323A', width: 2, erase: false, points: [[1, 2]] };
 const ITEM = { id: 'a', text: 'Rice', checked: true };

@@ -26,14 +26,14 @@ import {
   DataTruncated,
   pipe,
 } from '../../src/model/bytes';
+import { createNodeCrypto } from '../../test/fakes/crypto';
+import { makeFolder, removeFolder } from '../../test/folder';
 import {
   collect,
   inPieces,
   memorySink,
   withFlippedBit,
-} from '../../test/backup/streams';
-import { createNodeCrypto } from '../../test/fakes/crypto';
-import { makeFolder, removeFolder } from '../../test/folder';
+} from '../../test/streams';
 
 const PASSPHRASE = 'correct hörse 電池';
 const CHUNK = 65_536;

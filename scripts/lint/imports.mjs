@@ -16,6 +16,7 @@ const layers = [
   ['model'],
   ['ports'],
   ['store'],
+  ['streams'],
   ['i18n'],
   capabilities,
   ['notebook'],
@@ -43,6 +44,10 @@ const everywhere = [
   {
     regex: folders(['dev', 'test']),
     message: 'Nothing that ships imports dev/ or test/.',
+  },
+  {
+    regex: '^(\\.\\./)+store/(?!(NoteStore|errors|open|transfer/Transfer)$)',
+    message: 'The rest of the store is its own. Use NoteStore.',
   },
   {
     regex: '^lucide-react-native$',
@@ -104,6 +109,7 @@ export const importRules = [
     noPhone,
     ...notFrom([
       'store',
+      'streams',
       'notebook',
       ...capabilities,
       ...above(layerOf('components')),

@@ -1,8 +1,8 @@
-import { fileSource } from '../backup/fileStreams';
 import type { ByteSink, ByteSource } from '../model/bytes';
-import { clipPath } from '../model/paths';
+import { clipPath, extensionOf } from '../model/paths';
 import type { PrivateFiles } from '../ports/files';
 import { LockClosed } from '../ports/sealer';
+import { fileSource } from '../streams/files';
 
 export interface BorrowedClip {
   /** A playable file in the private folder, until it is released. */
@@ -33,10 +33,6 @@ export interface ClipVault {
     plainName: string,
     sink: ByteSink,
   ): { file: string; sink: ByteSink };
-}
-
-export function extensionOf(file: string): string {
-  return file.slice(file.lastIndexOf('.') + 1);
 }
 
 export function createPlainVault(files: PrivateFiles): ClipVault {

@@ -2,11 +2,12 @@ import { utf8toString } from '@exodus/bytes/utf8.js';
 import * as v from 'valibot';
 import { DataDamaged, pipe, type ByteSource } from '../model/bytes';
 import type { Category } from '../model/category';
+import { clipFileOf } from '../model/content';
 import type { Note } from '../model/note';
 import type { Settings } from '../model/settings';
 import type { Crypto } from '../ports/crypto';
-import { clipFileOf } from '../store/rows';
-import { digesting, digestOf, NOWHERE } from './digest';
+import { digesting, digestOf, NOWHERE } from '../streams/digest';
+import { readTar, type TarEntry } from '../streams/tar/read';
 import { BackupTooNew, NotABackup } from './faults';
 import { ENTRIES, LARGEST_JSON, ROOT, VERSION } from './format';
 import { Manifest } from './Manifest';
@@ -18,7 +19,6 @@ import {
   summarySchema,
   type Summary,
 } from './schemas';
-import { readTar, type TarEntry } from './tar/read';
 
 /** Is handed the content before the checksums have been seen, so it must be able to drop all of it. */
 export interface Receiver {

@@ -6,11 +6,11 @@ import type { Category } from '../model/category';
 import type { Body, NoteHead } from '../model/note';
 import type { Settings } from '../model/settings';
 import type { Crypto } from '../ports/crypto';
-import { digesting } from './digest';
+import { digesting } from '../streams/digest';
+import { endTar, writeTarFile, type TarFile } from '../streams/tar/write';
 import { ENTRIES, FORMAT, PAGE_LENGTH, ROOT, VERSION } from './format';
 import { Manifest } from './Manifest';
 import { noteSchema, type Summary } from './schemas';
-import { endTar, writeTarFile, type TarFile } from './tar/write';
 
 export class ArchiveWriter {
   private readonly manifest = new Manifest();

@@ -1,15 +1,16 @@
 import { encryptTo } from '../encryption/age';
 import { writeWhole } from '../export/folder';
 import { createNamer } from '../export/names';
+import { isoOf } from '../model/time';
 import type { ChosenFolder } from '../ports/folders';
-import { isoOf } from '../store/rows';
+import { fileSink } from '../streams/files';
+import { Scratch } from '../streams/Scratch';
+import { stopIfCancelled, type Watch } from '../streams/watch';
 import { openWithKey } from './backupFile';
 import { faultOf, MustBeEncrypted, NotReadBack } from './faults';
-import { fileSink, stopIfCancelled, type Watch } from './fileStreams';
 import { recordBackup } from './history';
 import type { Needs } from './needs';
 import { pack, type LeftOut } from './pack';
-import { Scratch } from './scratch';
 
 /** The share of the progress bar that writing takes. Reading back takes the rest. */
 export const WRITING_SHARE = 0.6;

@@ -2,13 +2,14 @@ import { decryptFrom, unwrapFileKey } from '../encryption/age';
 import { AgeUnsupported, isAge } from '../encryption/ageHeader';
 import { ByteReader, type ByteSource } from '../model/bytes';
 import type { Settings } from '../model/settings';
+import { fileSource } from '../streams/files';
+import { BLOCK, isTar } from '../streams/tar/header';
+import type { Watch } from '../streams/watch';
 import { ArchiveReader, type Receiver } from './ArchiveReader';
 import { NotABackup } from './faults';
-import { fileSource, type Watch } from './fileStreams';
 import { isBackup } from './format';
 import type { Needs } from './needs';
 import type { Summary } from './schemas';
-import { BLOCK, isTar } from './tar/header';
 
 type Parts = Pick<Needs, 'crypto' | 'files'>;
 

@@ -4,7 +4,7 @@ import { DataDamaged, DataTruncated } from '../model/bytes';
 import { meansNoRoom } from '../ports/folders';
 import { LockClosed } from '../ports/sealer';
 import { DatabaseDamaged, StorageFull } from '../store/errors';
-import { Cancelled } from './fileStreams';
+import { Cancelled } from '../streams/watch';
 
 export class NotABackup extends Error {}
 

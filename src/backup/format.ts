@@ -1,5 +1,5 @@
 import { isAge } from '../encryption/ageHeader';
-import { isOwnHeader, isTar, textUpToNul } from './tar/header';
+import { isOwnHeader, isTar, textUpToNul } from '../streams/tar/header';
 
 export const FORMAT = 'privacy-notes-backup';
 export const VERSION = 1;

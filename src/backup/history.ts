@@ -1,6 +1,7 @@
+import { DAY_MS } from '../model/time';
 import type { Needs } from './needs';
 
-const HINT_AFTER_MS = 14 * 24 * 60 * 60 * 1000;
+const HINT_AFTER_MS = 14 * DAY_MS;
 
 type Parts = Pick<Needs, 'store' | 'clock'>;
 

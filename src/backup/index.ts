@@ -1,6 +1,6 @@
+import type { Watch } from '../streams/watch';
 import { backUp, type BackupRequest, type BackupResult } from './backUp';
 import { isEncrypted, openWithPassphrase, type BackupFile } from './backupFile';
-import type { Watch } from './fileStreams';
 import { dismissHint, readStatus, type BackupStatus } from './history';
 import type { Needs } from './needs';
 import { restore } from './restore';

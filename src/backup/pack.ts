@@ -1,13 +1,14 @@
 import type { ClipStream } from '../audio/vault';
 import { pipe, type ByteSink, type ByteSource } from '../model/bytes';
+import { clipFileOf } from '../model/content';
 import type { NoteHead } from '../model/note';
 import { clipPath } from '../model/paths';
 import { SealBroken } from '../ports/sealer';
-import { clipFileOf } from '../store/rows';
 import type { Snapshot } from '../store/transfer/Transfer';
+import { NOWHERE } from '../streams/digest';
+import { requireRoom } from '../streams/files';
+import { stopIfCancelled, type Watch } from '../streams/watch';
 import { ArchiveWriter } from './ArchiveWriter';
-import { NOWHERE } from './digest';
-import { requireRoom, stopIfCancelled, type Watch } from './fileStreams';
 import type { Needs } from './needs';
 import type { Summary } from './schemas';
 

@@ -1,8 +1,8 @@
-import { extensionOf } from '../audio/vault';
 import type { ByteSource } from '../model/bytes';
 import type { Note } from '../model/note';
+import { extensionOf } from '../model/paths';
+import { stopIfCancelled, type Watch } from '../streams/watch';
 import type { BackupFile } from './backupFile';
-import { stopIfCancelled, type Watch } from './fileStreams';
 import type { Needs } from './needs';
 import type { Tally } from './staging/arrival';
 import { openStaging, type Staging } from './staging/staging';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Category } from '../model/category';
+import { nameIfValid, type Category } from '../model/category';
 import { LIMITS } from '../model/limits';
 import type { Body, Note, Point } from '../model/note';
 import { reminderSchema } from '../model/reminder';
@@ -7,7 +7,6 @@ import { SORT_ORDERS, type Settings } from '../model/settings';
 import { PEN_WIDTHS } from '../model/sketch/pens';
 import { pointCount, SKETCH_LIMITS } from '../model/sketch/strokes';
 import { lengthOf } from '../model/text';
-import { nameIfValid } from './categoryName';
 import { FORMAT } from './format';
 
 /** Far beyond any screen, and small enough that a path never needs an exponent. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { MenuItem } from '../components/Menu';
 import type { LockState } from '../lock/Latch';
-import type { OnProgress } from '../lock/noteLocks';
+import type { OnProgress } from '../streams/watch';
 import { useFeedback } from './feedback';
 import { useNotebook } from './notebook';
 

@@ -1,11 +1,11 @@
-import { Cancelled } from '../backup/fileStreams';
 import type { Staging } from '../backup/staging/staging';
 import { newItem } from '../model/checklistTyping';
 import { newNote } from '../model/content';
 import type { Body } from '../model/note';
 import { reminderAsOf } from '../model/reminder';
+import { isoOf } from '../model/time';
 import type { AudioDevices } from '../ports/audio';
-import { isoOf } from '../store/rows';
+import { Cancelled } from '../streams/watch';
 import type { Origins } from './Origins';
 import type { ReadNote } from './Reading';
 import type { Remark } from './remarks';

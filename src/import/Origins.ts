@@ -1,7 +1,7 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { digestOf } from '../backup/digest';
 import type { NoteHead } from '../model/note';
 import type { Crypto } from '../ports/crypto';
+import { digestOf } from '../streams/digest';
 import type { ReadNote } from './Reading';
 
 const UUID_PARTS = /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/;

@@ -1,5 +1,5 @@
-import { stopIfCancelled, type Watch } from '../backup/fileStreams';
 import type { Clock } from '../ports/clock';
+import { stopIfCancelled, type Watch } from '../streams/watch';
 
 const LONGEST_STRETCH_MS = 40;
 

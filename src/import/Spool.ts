@@ -1,7 +1,7 @@
-import { fileSink } from '../backup/fileStreams';
-import { Scratch } from '../backup/scratch';
 import { DataTruncated, type ByteSink, type ByteSource } from '../model/bytes';
 import type { PrivateFiles } from '../ports/files';
+import { fileSink } from '../streams/files';
+import { Scratch } from '../streams/Scratch';
 import type { StoredEntry } from './entry';
 import type { Pace } from './Pace';
 

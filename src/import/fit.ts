@@ -1,12 +1,8 @@
-import {
-  categoryKeyOf,
-  checkCategoryName,
-  InvalidCategoryName,
-} from '../model/category';
+import { categoryKeyOf, nameIfValid } from '../model/category';
 import { hasBox, readLines, type Line } from '../model/checklistLines';
 import { isBlank } from '../model/content';
 import { LIMITS } from '../model/limits';
-import { cleanText, cutAt } from '../model/text';
+import { cleanText, cutAt, singleSpaced } from '../model/text';
 import { LINE_BREAK, onOneLine } from '../model/typing';
 import { withPlainBreaks } from './entry';
 import type { FoundNote } from './format';
@@ -73,11 +69,9 @@ function bodyOf({ body, keepAsText }: FoundNote): FoundNote['body'] {
 
 /** A name that cannot be a category's as it stands is also kept as a tag. */
 function filingOf({ notebook = '', labels = [] }: FoundNote) {
-  const names = [notebook, ...labels]
-    .map(name => cleanText(name).replace(/\s+/g, ' ').trim())
-    .filter(Boolean);
+  const names = [notebook, ...labels].map(singleSpaced).filter(Boolean);
   const category = names.reduce<string | null>(
-    (chosen, name) => chosen ?? asCategory(name),
+    (chosen, name) => chosen ?? nameIfValid(cutAt(name, LIMITS.categoryName)),
     null,
   );
   const key = category && categoryKeyOf(category);
@@ -85,15 +79,6 @@ function filingOf({ notebook = '', labels = [] }: FoundNote) {
     .filter(name => categoryKeyOf(name) !== key)
     .map(name => name.replace(/^#?/, '#'));
   return { category, tags: [...new Set(tags)] };
-}
-
-function asCategory(name: string): string | null {
-  try {
-    return checkCategoryName(cutAt(name, LIMITS.categoryName), []);
-  } catch (error) {
-    if (error instanceof InvalidCategoryName) return null;
-    throw error;
-  }
 }
 
 /** An item of their own would be one more thing to tick off. */

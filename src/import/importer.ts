@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { faultOf } from '../backup/faults';
-import type { Watch } from '../backup/fileStreams';
 import { isBackup } from '../backup/format';
 import type { Tally } from '../backup/staging/arrival';
 import type { OpenStaging, Staging } from '../backup/staging/staging';
@@ -8,6 +7,7 @@ import type { AudioDevices } from '../ports/audio';
 import type { PickedFile } from '../ports/filePicker';
 import type { Services } from '../ports/services';
 import type { NoteStore } from '../store/NoteStore';
+import type { Watch } from '../streams/watch';
 import { startOf, type Entry, type StoredEntry } from './entry';
 import { Intake } from './Intake';
 import { Origins } from './Origins';

@@ -1,6 +1,6 @@
 import { ENTRIES, FORMAT, ROOT } from '../backup/format';
-import { endTar, writeTarFile } from '../backup/tar/write';
 import type { ByteSink } from '../model/bytes';
+import { endTar, writeTarFile } from '../streams/tar/write';
 import { baseNameOf, textOf, type Entry } from './entry';
 import { Refused } from './remarks';
 

@@ -4,6 +4,7 @@ import type { Clock } from '../ports/clock';
 import type { Crypto } from '../ports/crypto';
 import type { Lifecycle } from '../ports/lifecycle';
 import { LockClosed, type Sealer } from '../ports/sealer';
+import type { OnProgress } from '../streams/watch';
 import { Absence } from './Absence';
 import { updateGuard } from './guard';
 import { KEY_BYTES } from './keyring';
@@ -13,7 +14,6 @@ import {
   setNotesLocked,
   unlockEverything,
   type NoteLockNeeds,
-  type OnProgress,
 } from './noteLocks';
 import { newRecoveryCode, readRecoveryCode } from './recoveryCode';
 

@@ -4,8 +4,9 @@ import type { Clip, NoteHead } from '../model/note';
 import { AUDIO_FOLDER, clipPath, isSealed } from '../model/paths';
 import type { PrivateFiles } from '../ports/files';
 import { SealBroken } from '../ports/sealer';
-import { StorageFull } from '../store/errors';
 import { SPARE_COPY, type NoteStore } from '../store/NoteStore';
+import { requireRoom } from '../streams/files';
+import type { OnProgress } from '../streams/watch';
 import { nameForCopy, type SealingVault } from './vault';
 
 export interface NoteLockNeeds {
@@ -15,9 +16,6 @@ export interface NoteLockNeeds {
   readonly files: PrivateFiles;
   readonly vault: SealingVault;
 }
-
-/** From 0 to 1. */
-export type OnProgress = (share: number) => void;
 
 export class NotesDamaged extends SealBroken {
   constructor(readonly notes: readonly NoteHead[]) {
@@ -81,7 +79,7 @@ async function clipToConvert(
   if (!clip || isSealed(clip.file) === locked) return null;
   const size = await files.size(clipPath(clip.file));
   if (size === null) return null;
-  if (size > (await files.freeBytes())) throw new StorageFull();
+  await requireRoom(files, size);
   return clip;
 }
 

@@ -1,16 +1,17 @@
-import { createPlainVault, extensionOf, type ClipVault } from '../audio/vault';
-import { fileSink, fileSource } from '../backup/fileStreams';
+import { createPlainVault, type ClipVault } from '../audio/vault';
 import { pipe } from '../model/bytes';
 import { newId } from '../model/id';
 import {
   clipPath,
+  extensionOf,
   isSealed,
+  newTempPath,
   plainName,
   sealedName,
-  TEMP_FOLDER,
 } from '../model/paths';
 import type { PrivateFiles } from '../ports/files';
 import type { Notes } from '../store/NoteStore';
+import { fileSink, fileSource } from '../streams/files';
 import {
   openClip,
   playableSize,
@@ -40,7 +41,7 @@ export function createSealingVault(needs: Needs): SealingVault {
 
   /** The sound of `file` in a temporary file, as a clip called `name` would hold it. */
   async function temporaryCopy(file: string, name: string): Promise<string> {
-    const path = `${TEMP_FOLDER}/${newId()}.${extensionOf(name)}`;
+    const path = newTempPath(extensionOf(name));
     const source = await fileSource(files, clipPath(file));
     const sink = fileSink(files, path);
     copies.add(path);

@@ -45,3 +45,12 @@ export function checkCategoryName(
   }
   return name;
 }
+
+/** The name as it would be stored, or null for one that no category may have. */
+export function nameIfValid(typed: string): string | null {
+  try {
+    return checkCategoryName(typed, []);
+  } catch {
+    return null;
+  }
+}

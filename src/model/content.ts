@@ -97,3 +97,7 @@ export function newNote(
     type: fields.body.type,
   };
 }
+
+export function clipFileOf(body: Body): string | null {
+  return body.type === 'audio' ? (body.clip?.file ?? null) : null;
+}

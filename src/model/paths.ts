@@ -1,3 +1,5 @@
+import { newId } from './id';
+
 /** The layout of the app's private folder. */
 export const DATABASE_FILE = 'notes.db';
 export const GUARD_FILE = 'guard.json';
@@ -8,6 +10,10 @@ export const TEMP_FOLDER = 'tmp';
 export function clipPath(file: string): string {
   if (!/^[\w-]+(\.\w+)+$/.test(file)) throw new Error('Not a clip name');
   return `${AUDIO_FOLDER}/${file}`;
+}
+
+export function newTempPath(extension: string): string {
+  return `${TEMP_FOLDER}/${newId()}.${extension}`;
 }
 
 const SEALED = '.sealed';
@@ -22,4 +28,8 @@ export function sealedName(file: string): string {
 
 export function plainName(file: string): string {
   return isSealed(file) ? file.slice(0, -SEALED.length) : file;
+}
+
+export function extensionOf(file: string): string {
+  return file.slice(file.lastIndexOf('.') + 1);
 }

@@ -1,11 +1,11 @@
 import { type Category, checkCategoryName } from '../model/category';
 import { sortKeyOf } from '../model/fold';
 import { newId } from '../model/id';
+import { isoOf } from '../model/time';
 import type { Clock } from '../ports/clock';
 import type { Connection, Reader } from './Connection';
 import { commitErasure } from './erase';
 import type { Categories } from './NoteStore';
-import { isoOf } from './rows';
 import { statement } from './statements';
 
 export function createCategories(

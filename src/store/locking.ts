@@ -1,3 +1,4 @@
+import { clipFileOf } from '../model/content';
 import type { Clip } from '../model/note';
 import type { SqlStatement } from '../ports/sql';
 import type { Bodies } from './bodies/Bodies';
@@ -5,7 +6,7 @@ import { ledgerChanges } from './clips';
 import type { Reader } from './Connection';
 import { derivedRows } from './derived';
 import type { Topic } from './NoteStore';
-import { bodyColumns, clipFileOf, existing, readHeads } from './rows';
+import { bodyColumns, existing, readHeads } from './rows';
 import { dropSearchWords } from './searchWords';
 import { updateNotes } from './statements';
 import { topicsOf } from './topics';

@@ -1,4 +1,6 @@
+import { clipFileOf } from '../model/content';
 import type { Clip, Note } from '../model/note';
+import { isoOf } from '../model/time';
 import type { Clock } from '../ports/clock';
 import type { SqlStatement } from '../ports/sql';
 import type { Bodies } from './bodies/Bodies';
@@ -10,9 +12,7 @@ import { lockChanges } from './locking';
 import type { Filing, Notes, Topic } from './NoteStore';
 import {
   bodyColumns,
-  clipFileOf,
   filingColumns,
-  isoOf,
   readHeads,
   readRows,
   titleColumns,

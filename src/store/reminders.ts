@@ -1,6 +1,7 @@
+import { isoOf } from '../model/time';
 import type { Connection } from './Connection';
 import type { Reminders } from './NoteStore';
-import { fromJson, isoOf, readHeads, readRow, toJson } from './rows';
+import { fromJson, readHeads, readRow, toJson } from './rows';
 import { REMINDER_END } from './schema';
 import { updateNotes } from './statements';
 

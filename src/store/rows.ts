@@ -1,7 +1,9 @@
+import { clipFileOf } from '../model/content';
 import { sortKeyOf } from '../model/fold';
 import type { Body, NoteHead, NoteType } from '../model/note';
 import { previewOf } from '../model/preview';
 import { cleanText } from '../model/text';
+import { isoOf } from '../model/time';
 import type { SqlValue } from '../ports/sql';
 import type { Reader } from './Connection';
 import { NoteMissing } from './errors';
@@ -122,15 +124,6 @@ export function filingColumns(filing: Filing): Columns {
       trashed_at: trashedAt === null ? null : isoOf(trashedAt),
     }),
   };
-}
-
-export function clipFileOf(body: Body): string | null {
-  return body.type === 'audio' ? (body.clip?.file ?? null) : null;
-}
-
-/** Dates are stored in this one form, so that they sort as text. */
-export function isoOf(time: number | string): string {
-  return new Date(time).toISOString();
 }
 
 export function toJson(value: unknown): string | null {

@@ -1,3 +1,5 @@
+import { clipFileOf } from '../model/content';
+import { isoOf } from '../model/time';
 import type { Clock } from '../ports/clock';
 import type { Bodies } from './bodies/Bodies';
 import { ledgerChanges } from './clips';
@@ -5,12 +7,10 @@ import type { Connection } from './Connection';
 import type { Notes } from './NoteStore';
 import {
   bodyColumns,
-  clipFileOf,
   existing,
-  isoOf,
-  type NoteRow,
   readRow,
   titleColumns,
+  type NoteRow,
 } from './rows';
 import { updateNotes } from './statements';
 import { topicsOf } from './topics';

@@ -1,9 +1,11 @@
+import { clipFileOf } from '../model/content';
+import { isoOf } from '../model/time';
 import type { Clock } from '../ports/clock';
 import { writeSealed, type Bodies } from './bodies/Bodies';
 import { ledgerChanges } from './clips';
 import type { Connection } from './Connection';
 import type { Notes } from './NoteStore';
-import { bodyColumns, clipFileOf, existing, isoOf, readRow } from './rows';
+import { bodyColumns, existing, readRow } from './rows';
 import { updateNotes } from './statements';
 import { topicsOf } from './topics';
 

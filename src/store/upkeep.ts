@@ -1,9 +1,10 @@
 import { KEPT_FOR_MS } from '../model/limits';
+import { isoOf } from '../model/time';
 import type { Clock } from '../ports/clock';
 import type { Connection, Turn } from './Connection';
 import { commitErasure, eraseNotes, scrub, scrubOwed } from './erase';
 import type { Upkeep } from './NoteStore';
-import { isoOf, type NoteRow, SELECT_NOTES } from './rows';
+import { SELECT_NOTES, type NoteRow } from './rows';
 import { statement } from './statements';
 
 export function createUpkeep(connection: Connection, clock: Clock): Upkeep {

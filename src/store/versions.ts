@@ -1,11 +1,12 @@
 import { KEPT_FOR_MS } from '../model/limits';
 import type { NoteContent } from '../model/note';
+import { isoOf } from '../model/time';
 import type { Clock } from '../ports/clock';
 import type { SqlStatement } from '../ports/sql';
 import type { Connection } from './Connection';
 import { commitErasure } from './erase';
 import type { Versions } from './NoteStore';
-import { isoOf, type NoteRow } from './rows';
+import type { NoteRow } from './rows';
 import { KEY_OF_ID, statement } from './statements';
 
 export function createVersions(connection: Connection, clock: Clock): Versions {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
-import { readTar } from '../../src/backup/tar/read';
-import { endTar, writeTarFile } from '../../src/backup/tar/write';
-import { collect, inPieces, memorySink } from './streams';
+import { readTar } from '../../src/streams/tar/read';
+import { endTar, writeTarFile } from '../../src/streams/tar/write';
+import { collect, inPieces, memorySink } from '../streams';
 
 const ROOT = 'privacy-notes/';
 

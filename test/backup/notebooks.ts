@@ -8,7 +8,7 @@ import { clipPath } from '../../src/model/paths';
 import { newReminder } from '../../src/model/reminder';
 import { SORT_ORDERS } from '../../src/model/settings';
 import { createPhone } from '../phone';
-import { collect } from './streams';
+import { collect } from '../streams';
 
 export const PASSPHRASE = 'correct horse battery';
 export const NOW = Date.UTC(2027, 0, 7, 9);

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { zipSync } from 'fflate';
 import Libsql from 'libsql';
-import { fileHeader, paddingAfter } from '../../src/backup/tar/header';
+import { fileHeader, paddingAfter } from '../../src/streams/tar/header';
 import { makeFolder, removeFolder } from '../folder';
 
 /** Text, bytes, or anything else as JSON, by file name. */

@@ -1,10 +1,13 @@
-import { categoryKeyOf, type Category } from '../../model/category';
+import {
+  categoryKeyOf,
+  nameIfValid,
+  type Category,
+} from '../../model/category';
 import { newId } from '../../model/id';
 import type { Body, Note } from '../../model/note';
 import { searchableText } from '../../model/preview';
 import { pointCount } from '../../model/sketch/strokes';
 import type { Stage } from '../../store/transfer/Transfer';
-import { nameIfValid } from '../categoryName';
 
 /** Roughly bytes. It bounds both the memory in use and the time that the screen waits. */
 const BATCH_WEIGHT = 256 * 1024;

@@ -3,10 +3,10 @@ import { newId } from '../../model/id';
 import type { NoteHead } from '../../model/note';
 import { clipPath } from '../../model/paths';
 import type { Stage } from '../../store/transfer/Transfer';
-import { digesting } from '../digest';
-import { fileSink } from '../fileStreams';
+import { digesting } from '../../streams/digest';
+import { fileSink } from '../../streams/files';
+import type { Scratch } from '../../streams/Scratch';
 import type { Needs } from '../needs';
-import type { Scratch } from '../scratch';
 
 export type Owner = Pick<NoteHead, 'id' | 'locked'>;
 

@@ -1,9 +1,9 @@
 import { newId } from '../../model/id';
 import { KEPT_FOR_MS } from '../../model/limits';
 import type { Note, NoteHead, NoteType } from '../../model/note';
-import { isoOf } from '../../store/rows';
+import { DAY_MS, isoOf } from '../../model/time';
 
-const SHORTEST_STAY_MS = 24 * 60 * 60 * 1000;
+const SHORTEST_STAY_MS = DAY_MS;
 
 export interface Tally {
   /** Notes that the notebook gains, or gets back from its trash. */

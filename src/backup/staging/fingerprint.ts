@@ -1,10 +1,10 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import { clipFileOf } from '../../model/content';
 import type { Body, NoteContent } from '../../model/note';
 import { cleanText } from '../../model/text';
 import type { Crypto } from '../../ports/crypto';
 import { SealBroken } from '../../ports/sealer';
-import { clipFileOf } from '../../store/rows';
-import { digesting, digestOf } from '../digest';
+import { digesting, digestOf } from '../../streams/digest';
 import type { Needs } from '../needs';
 
 /** Equal for notes that the user could not tell apart. It is never stored, since it would give away a short secret. */

@@ -1,13 +1,14 @@
 import type { ByteSource } from '../../model/bytes';
 import type { Category } from '../../model/category';
+import { clipFileOf } from '../../model/content';
 import { newId } from '../../model/id';
 import type { Clip, Note } from '../../model/note';
 import type { Settings } from '../../model/settings';
-import { clipFileOf, isoOf } from '../../store/rows';
+import { isoOf } from '../../model/time';
 import type { Outline, Stage } from '../../store/transfer/Transfer';
+import { Scratch } from '../../streams/Scratch';
 import { countingAsChange } from '../history';
 import type { Needs } from '../needs';
-import { Scratch } from '../scratch';
 import {
   asCopyOf,
   countIn,

@@ -1,4 +1,4 @@
-import type { Watch } from '../../backup/fileStreams';
+import type { Watch } from '../../streams/watch';
 import { useNotebook } from '../notebook';
 import { useBackupBoard, type Answer, type Prompt, type Report } from './board';
 

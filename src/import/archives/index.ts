@@ -1,6 +1,6 @@
-import { isTar } from '../../backup/tar/header';
-import { readTar } from '../../backup/tar/read';
 import { pipe } from '../../model/bytes';
+import { isTar } from '../../streams/tar/header';
+import { readTar } from '../../streams/tar/read';
 import { startOf, type Entry, type StoredEntry } from '../entry';
 import { checkFileSize, checkNoteCount, Refused } from '../remarks';
 import type { Spool } from '../Spool';

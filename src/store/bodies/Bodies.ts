@@ -1,4 +1,4 @@
-import { strFromU8, strToU8 } from 'fflate';
+import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 import type { Body } from '../../model/note';
 import { SealBroken, type Sealer } from '../../ports/sealer';
 import type { SqlStatement } from '../../ports/sql';
@@ -42,11 +42,11 @@ export class Bodies {
   }
 
   seal(id: string, body: Body): Uint8Array {
-    return this.sealer.seal(id, strToU8(JSON.stringify(body)));
+    return this.sealer.seal(id, utf8fromStringLoose(JSON.stringify(body)));
   }
 
   open(id: string, sealed: Uint8Array): Body {
-    return JSON.parse(strFromU8(this.sealer.open(id, sealed))) as Body;
+    return JSON.parse(utf8toString(this.sealer.open(id, sealed))) as Body;
   }
 }
 

@@ -1,4 +1,4 @@
-import { isoOf } from '../rows';
+import { isoOf } from '../../model/time';
 import { pagesOfNotes } from './pages';
 import type { StoreParts } from './parts';
 import { takeSnapshot } from './snapshot';

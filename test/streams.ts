@@ -1,4 +1,4 @@
-import { pipe } from '../../src/model/bytes';
+import { pipe } from '../src/model/bytes';
 
 /** Gives the bytes in pieces of `step`, so that boundaries fall anywhere. */
 export function inPieces(bytes: Uint8Array, step = 50_021) {

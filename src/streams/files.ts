@@ -1,21 +1,9 @@
 import { joinBytes, type ByteSink, type ByteSource } from '../model/bytes';
 import type { PrivateFiles } from '../ports/files';
 import { StorageFull } from '../store/errors';
+import { stopIfCancelled, type Watch } from './watch';
 
 const PIECE_BYTES = 1024 * 1024;
-
-export class Cancelled extends Error {}
-
-export interface Watch {
-  /** Once aborted, the work stops with `Cancelled`. */
-  readonly signal?: AbortSignal;
-  /** From 0 to 1. */
-  readonly onProgress?: (share: number) => void;
-}
-
-export function stopIfCancelled(signal?: AbortSignal): void {
-  if (signal?.aborted) throw new Cancelled('The user cancelled');
-}
 
 /** Refuses at once a job that would fill the disk before it failed. */
 export async function requireRoom(

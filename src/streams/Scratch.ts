@@ -1,5 +1,4 @@
-import { newId } from '../model/id';
-import { TEMP_FOLDER } from '../model/paths';
+import { newTempPath } from '../model/paths';
 import type { PrivateFiles } from '../ports/files';
 
 /** The temporary files of one job. */
@@ -9,7 +8,7 @@ export class Scratch {
   constructor(private readonly files: PrivateFiles) {}
 
   newPath(extension: string): string {
-    const path = `${TEMP_FOLDER}/${newId()}.${extension}`;
+    const path = newTempPath(extension);
     this.paths.add(path);
     return path;
   }

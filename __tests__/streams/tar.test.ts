@@ -1,11 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, symlinkSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { isTar } from '../../src/backup/tar/header';
-import { readTar } from '../../src/backup/tar/read';
 import { DataDamaged, DataTruncated } from '../../src/model/bytes';
-import { collect, inPieces, withFlippedBit } from '../../test/backup/streams';
+import { isTar } from '../../src/streams/tar/header';
+import { readTar } from '../../src/streams/tar/read';
 import { makeFolder, removeFolder } from '../../test/folder';
+import { collect, inPieces, withFlippedBit } from '../../test/streams';
 
 const DEEP = `${'folder/'.repeat(20)}note.md`;
 const LONG = `${'Crème 明天 '.repeat(15)}.md`;
