@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { nameIfValid, type Category } from '../model/category';
 import { LIMITS } from '../model/limits';
-import type { Body, Note, Point } from '../model/note';
+import type { Body, Note, NoteType, Point } from '../model/note';
 import { reminderSchema } from '../model/reminder';
 import { SORT_ORDERS, type Settings } from '../model/settings';
 import { PEN_WIDTHS } from '../model/sketch/pens';
@@ -50,9 +50,9 @@ const stroke = v.object({
   points: v.custom<Point[]>(list => Array.isArray(list) && list.every(isPoint)),
 });
 
-const body: v.GenericSchema<Body> = v.variant('type', [
-  v.object({ type: v.literal('text'), text: text(LIMITS.text) }),
-  v.object({
+const BODIES = {
+  text: v.object({ type: v.literal('text'), text: text(LIMITS.text) }),
+  checklist: v.object({
     type: v.literal('checklist'),
     items: v.pipe(
       v.array(
@@ -62,7 +62,7 @@ const body: v.GenericSchema<Body> = v.variant('type', [
       v.check(items => haveDistinctIds(items)),
     ),
   }),
-  v.object({
+  audio: v.object({
     type: v.literal('audio'),
     clip: v.nullable(
       v.object({
@@ -75,7 +75,7 @@ const body: v.GenericSchema<Body> = v.variant('type', [
       }),
     ),
   }),
-  v.object({
+  sketch: v.object({
     type: v.literal('sketch'),
     width: between(0, LARGEST_COORDINATE),
     height: between(0, LARGEST_COORDINATE),
@@ -85,7 +85,9 @@ const body: v.GenericSchema<Body> = v.variant('type', [
       v.check(strokes => pointCount(strokes) <= SKETCH_LIMITS.points),
     ),
   }),
-]);
+} satisfies Record<NoteType, v.GenericSchema<Body>>;
+
+const body = v.variant('type', Object.values(BODIES));
 
 /** A note as a page holds it. Its clip's `file` names an entry of the archive. */
 export const noteSchema: v.GenericSchema<Omit<Note, 'type'>> = v.object({

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { hashKey, keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { isWrittenType } from '../model/content';
 import type { NoteQuery, NoteSummary } from '../model/listing';
 import { DEFAULT_SETTINGS } from '../model/settings';
 import type { Cursor, Listing } from '../store/NoteStore';
@@ -136,8 +137,7 @@ function emptied({ slots, next }: Page): Page {
 
 /** A passed row is not read again, and its note may be locked before it comes back into view. */
 function withoutWords(note: NoteSummary): NoteSummary {
-  const type = note.preview?.type;
-  if (type !== 'text' && type !== 'checklist') return note;
+  if (!note.preview || !isWrittenType(note.preview.type)) return note;
   return { ...note, preview: { type: 'text', line: '…' } };
 }
 

@@ -1,3 +1,4 @@
+import { isWritten } from '../model/content';
 import { KEPT_FOR_MS } from '../model/limits';
 import type { NoteContent } from '../model/note';
 import { isoOf } from '../model/time';
@@ -36,8 +37,7 @@ export function keepVersion(
   { title, body }: NoteContent,
   now: string,
 ): SqlStatement[] {
-  const isWritten = body.type === 'text' || body.type === 'checklist';
-  if (row.locked || !isWritten) return [];
+  if (row.locked || !isWritten(body)) return [];
   return [
     statement(
       `REPLACE INTO versions (note, kept_at, updated_at, content)

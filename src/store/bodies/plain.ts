@@ -51,20 +51,25 @@ export function plainChanges(
   before: Body,
   after: Body,
 ): SqlStatement[] {
-  if (before.type === 'text' && after.type === 'text') {
-    if (before.text === after.text) return [];
-    return [newRow(WRITE_TEXT, `${KEY_OF_ID}, ?`, id, cleanText(after.text))];
+  const converted = () => [
+    ...deletePlain(id, before.type),
+    ...insertPlain(id, after),
+  ];
+  switch (after.type) {
+    case 'text':
+      if (before.type !== 'text') return converted();
+      if (before.text === after.text) return [];
+      return [newRow(WRITE_TEXT, `${KEY_OF_ID}, ?`, id, cleanText(after.text))];
+    case 'checklist':
+      if (before.type !== 'checklist') return converted();
+      return itemChanges(id, before.items, after.items);
+    case 'audio':
+      if (before.type !== 'audio') return converted();
+      return clipChanges(id, before.clip, after.clip);
+    case 'sketch':
+      if (before.type !== 'sketch') return converted();
+      return sketchChanges(id, before, after);
   }
-  if (before.type === 'checklist' && after.type === 'checklist') {
-    return itemChanges(id, before.items, after.items);
-  }
-  if (before.type === 'audio' && after.type === 'audio') {
-    return clipChanges(id, before.clip, after.clip);
-  }
-  if (before.type === 'sketch' && after.type === 'sketch') {
-    return sketchChanges(id, before, after);
-  }
-  return [...deletePlain(id, before.type), ...insertPlain(id, after)];
 }
 
 async function readClip(reader: Reader, row: NoteRow): Promise<Clip | null> {

@@ -1,3 +1,4 @@
+import { isWrittenType } from '../../model/content';
 import type { Thumbnail } from '../../model/listing';
 import { excerptOf } from '../../model/preview';
 import { wordsOf } from '../../model/search';
@@ -45,8 +46,7 @@ export function createListing(connection: Connection): Listing {
     excerpt: (id, search) =>
       connection.turn(async turn => {
         const row = await readRow(turn, id);
-        const isWritten = row?.type === 'text' || row?.type === 'checklist';
-        if (!isWritten || row.locked) return null;
+        if (!row || row.locked || !isWrittenType(row.type)) return null;
         return excerptOf(await readPlain(turn, row), search);
       }),
 

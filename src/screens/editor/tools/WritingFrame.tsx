@@ -8,7 +8,7 @@ import { useFeedback } from '../../../context/feedback';
 import type { Draft } from '../../../editing/Draft';
 import { toChecklist, toText } from '../../../model/convert';
 import { LIMITS } from '../../../model/limits';
-import type { ChecklistBody, TextBody } from '../../../model/note';
+import type { WrittenBody } from '../../../model/note';
 import { lengthOf } from '../../../model/text';
 import { EditorFrame } from '../frame/EditorFrame';
 import { PreviousVersionView } from './PreviousVersionView';
@@ -17,7 +17,7 @@ import { useRefusal } from './useRefusal';
 import { WritingToolbar } from './WritingToolbar';
 
 interface Props {
-  draft: Draft<TextBody | ChecklistBody>;
+  draft: Draft<WrittenBody>;
   find: Find;
   /** Shown at the far end of the toolbar. */
   tools: ReactNode;

@@ -4,7 +4,7 @@ import { useBackToEnd } from '../../../context/backButton';
 import { useSettings } from '../../../context/settings';
 import type { Draft } from '../../../editing/Draft';
 import { displayOrder } from '../../../model/checklist';
-import type { ChecklistBody, TextBody } from '../../../model/note';
+import type { WrittenBody } from '../../../model/note';
 import { findPhrase, type Hit } from '../../../model/search';
 
 export interface Match extends Hit {
@@ -23,7 +23,7 @@ export interface Find {
 
 const NONE: readonly Match[] = [];
 
-export function useFind(draft: Draft<TextBody | ChecklistBody>): Find {
+export function useFind(draft: Draft<WrittenBody>): Find {
   const [search, setSearch] = useState<string | null>(null);
   const [steps, setSteps] = useState(0);
   const { checkedToBottom } = useSettings();
@@ -48,7 +48,7 @@ export function useFind(draft: Draft<TextBody | ChecklistBody>): Find {
 }
 
 function findIn(
-  body: TextBody | ChecklistBody,
+  body: WrittenBody,
   search: string,
   checkedToBottom: boolean,
 ): Match[] {
