@@ -2,14 +2,13 @@ import { newNote } from '../../src/model/content';
 import { newId } from '../../src/model/id';
 import type { Note } from '../../src/model/note';
 import type { Reminder } from '../../src/model/reminder';
+import { DAY_MS, HOUR_MS } from '../../src/model/time';
 import type { Notebook } from '../../src/notebook/assemble';
 import { SAMPLE_CATEGORIES, SAMPLE_NOTES } from './notes';
 import { storeTune } from './tune';
 
-const HOUR_MS = 3_600_000;
-
 function tomorrowEvening(now: number): Reminder {
-  const at = new Date(now + 24 * HOUR_MS);
+  const at = new Date(now + DAY_MS);
   at.setHours(17, 30, 0, 0);
   return { at: at.toISOString(), notificationId: newId(), state: 'scheduled' };
 }

@@ -6,6 +6,9 @@ import type { OverlayProps } from './Overlay';
 import { ProgressBar } from './ProgressBar';
 import { Spinner } from './Spinner';
 
+/** Work that ends sooner shows no progress, which would only flash. */
+export const PROGRESS_DELAY_MS = 300;
+
 interface Props extends Pick<OverlayProps, 'visible' | 'onClosed'> {
   title: string;
   message?: string;

@@ -7,14 +7,13 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PROGRESS_DELAY_MS } from '../components/ProgressDialog';
 import { withChosenFolder } from '../export/folder';
 import { ExportDialog, type ExportRun } from './exportDialog';
 import { useFeedback } from './feedback';
 import { useRequireAccess } from './lock';
 import { useNotebook } from './notebook';
 
-/** A run that ends sooner shows no progress, which would only flash. */
-const PROGRESS_DELAY_MS = 300;
 /** Drawing the dialog costs more than exporting a note. */
 const PROGRESS_STEPS = 100;
 

@@ -2,10 +2,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Reminder } from '../model/reminder';
 import type { AlarmAccess } from '../ports/alarms';
-import type { SettingsPage } from '../ports/systemSettings';
 import { agendaOf, type Agenda } from '../reminders/agenda';
 import { RECENT_MS } from '../reminders/times';
-import { useFeedback } from './feedback';
 import { useNotebook } from './notebook';
 
 export function useReminder(noteId: string): UseQueryResult<Reminder | null> {
@@ -44,14 +42,4 @@ export function useAlarmAccess(): {
     [lifecycle, refetch],
   );
   return { access: data, recheck: refetch };
-}
-
-export function useOpenAlarmSettings(): (page: SettingsPage) => void {
-  const { drafts, services } = useNotebook();
-  const { attempt } = useFeedback();
-  return page =>
-    void attempt(async () => {
-      await drafts.flushAll();
-      await services.systemSettings.open(page);
-    });
 }

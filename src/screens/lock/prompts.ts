@@ -1,11 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { PROGRESS_DELAY_MS } from '../../components/ProgressDialog';
 import type { LockPrompts, LockPurpose } from '../../context/lock';
 import type { Lock } from '../../lock/lock';
 import { newId } from '../../model/id';
 import type { Clock } from '../../ports/clock';
-
-/** Work that ends sooner shows no progress, which would only flash. */
-const PROGRESS_DELAY_MS = 300;
 
 interface Shown {
   readonly request: {

@@ -7,7 +7,8 @@ import { Chip } from '../../components/Chip';
 import { Row } from '../../components/Row';
 import { useFeedback } from '../../context/feedback';
 import { useNotebook } from '../../context/notebook';
-import { useAlarmAccess, useOpenAlarmSettings } from '../../context/reminders';
+import { useAlarmAccess } from '../../context/reminders';
+import { useOpenSettings } from '../../context/systemSettings';
 import { useFormat } from '../../i18n/format';
 import type { Reminder } from '../../model/reminder';
 import type { SetOutcome } from '../../reminders/reminders';
@@ -29,7 +30,7 @@ export function ReminderForm({ noteId, current, onDone }: Props): ReactElement {
   const { reminders, services } = useNotebook();
   const { attempt, toast } = useFeedback();
   const { access, recheck } = useAlarmAccess();
-  const openSettings = useOpenAlarmSettings();
+  const openSettings = useOpenSettings();
   const now = useNow();
   const [choice, setChoice] = useState(() => firstChoice(current, now));
   const [last, setLast] = useState<{ outcome: SetOutcome; at: number }>();

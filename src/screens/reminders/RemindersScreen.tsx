@@ -9,11 +9,8 @@ import { Screen } from '../../components/Screen';
 import { Spinner } from '../../components/Spinner';
 import { useFeedback } from '../../context/feedback';
 import { useNotebook } from '../../context/notebook';
-import {
-  useAgenda,
-  useAlarmAccess,
-  useOpenAlarmSettings,
-} from '../../context/reminders';
+import { useAgenda, useAlarmAccess } from '../../context/reminders';
+import { useOpenSettings } from '../../context/systemSettings';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { AgendaRow } from './AgendaRow';
@@ -93,7 +90,7 @@ function SilencedNotice(): ReactElement | null {
   const { reminders } = useNotebook();
   const { attempt } = useFeedback();
   const { access, recheck } = useAlarmAccess();
-  const openSettings = useOpenAlarmSettings();
+  const openSettings = useOpenSettings();
 
   async function turnOn(): Promise<void> {
     if (await reminders.askOnce()) await recheck();

@@ -7,8 +7,7 @@ import type { IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { useFeedback } from '../../context/feedback';
-import { useNotebook } from '../../context/notebook';
+import { useOpenSettings } from '../../context/systemSettings';
 import { ANDROID_PERMISSIONS } from '../../model/permissions';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
@@ -34,8 +33,7 @@ export function PermissionsScreen({
   navigation,
 }: ScreenProps<'Permissions'>): ReactElement {
   const { t } = useTranslation();
-  const { services } = useNotebook();
-  const { attempt } = useFeedback();
+  const openSettings = useOpenSettings();
   return (
     <Screen>
       <Header
@@ -60,7 +58,7 @@ export function PermissionsScreen({
         <Button
           variant="tonal"
           label={t('common.openSettings')}
-          onPress={() => void attempt(() => services.systemSettings.open())}
+          onPress={() => openSettings()}
           style={styles.button}
         />
       </ScrollView>

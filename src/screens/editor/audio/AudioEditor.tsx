@@ -6,8 +6,8 @@ import { IDLE } from '../../../audio/recording';
 import type { AudioDraft } from '../../../audio/take';
 import { Banner } from '../../../components/Banner';
 import { useRoom } from '../../../components/useRoom';
-import { useFeedback } from '../../../context/feedback';
 import { useNotebook } from '../../../context/notebook';
+import { useOpenSettings } from '../../../context/systemSettings';
 import { spacing } from '../../../theme';
 import { EditorFrame } from '../frame/EditorFrame';
 import { NoteHeading } from '../frame/NoteHeading';
@@ -42,8 +42,8 @@ export function AudioEditor({ draft }: Props): ReactElement {
 
 function AudioContent({ draft }: Props): ReactElement {
   const { t } = useTranslation();
-  const { attempt } = useFeedback();
-  const { audio, drafts, services } = useNotebook();
+  const openSettings = useOpenSettings();
+  const { audio } = useNotebook();
   const clip = useStore(draft.state, ({ body }) => body.clip);
   const state = useStore(audio.recording.state, current =>
     current.noteId === draft.id ? current : IDLE,
@@ -52,11 +52,6 @@ function AudioContent({ draft }: Props): ReactElement {
   function record() {
     Keyboard.dismiss();
     void audio.recording.start(draft);
-  }
-
-  async function openSettings() {
-    await drafts.flushAll();
-    await services.systemSettings.open();
   }
 
   return (
@@ -68,7 +63,7 @@ function AudioContent({ draft }: Props): ReactElement {
             icon: 'micOff',
             action: {
               label: t('common.openSettings'),
-              onPress: () => void attempt(openSettings),
+              onPress: () => openSettings(),
             },
           })}
         />
