@@ -1,38 +1,38 @@
 import { listenForAlarms } from '../src/notebook/listenForAlarms';
 import type { Services } from '../src/ports/services';
-import { alarms } from './standins/alarms';
-import { audio } from './standins/audio';
-import { backButton } from './standins/backButton';
-import { clock } from './standins/clock';
-import { crypto } from './standins/crypto';
-import { filePicker } from './standins/filePicker';
-import { files } from './standins/files';
-import { folders } from './standins/folders';
-import { lifecycle } from './standins/lifecycle';
-import { links } from './standins/links';
+import { browserAlarms } from './standins/alarms';
+import { browserAudio } from './standins/audio';
+import { browserBackButton } from './standins/backButton';
+import { browserClock } from './standins/clock';
+import { browserCrypto } from './standins/crypto';
+import { browserFilePicker } from './standins/filePicker';
+import { browserFiles } from './standins/files';
+import { browserFolders } from './standins/folders';
+import { browserLifecycle } from './standins/lifecycle';
+import { browserLinks } from './standins/links';
 import { BrowserMomentPicker } from './standins/MomentPicker';
 import { browserScreenEdges } from './standins/screenEdges';
-import { shareSheet } from './standins/shareSheet';
-import { sql } from './standins/sql';
-import { systemSettings } from './standins/systemSettings';
+import { browserShareSheet } from './standins/shareSheet';
+import { browserSql } from './standins/sql';
+import { browserSystemSettings } from './standins/systemSettings';
 
 export const services: Services = {
-  alarms,
-  audio,
-  backButton,
-  clock,
-  crypto,
-  filePicker,
-  files,
-  folders,
-  lifecycle,
-  links,
+  alarms: browserAlarms,
+  audio: browserAudio,
+  backButton: browserBackButton,
+  clock: browserClock,
+  crypto: browserCrypto,
+  filePicker: browserFilePicker,
+  files: browserFiles,
+  folders: browserFolders,
+  lifecycle: browserLifecycle,
+  links: browserLinks,
   locale: () => navigator.language,
   MomentPicker: BrowserMomentPicker,
-  screenEdges: browserScreenEdges(),
-  shareSheet,
-  sql,
-  systemSettings,
+  screenEdges: browserScreenEdges,
+  shareSheet: browserShareSheet,
+  sql: browserSql,
+  systemSettings: browserSystemSettings,
 };
 
 listenForAlarms(services);

@@ -1,20 +1,20 @@
 import { listenForAlarms } from '../src/notebook/listenForAlarms';
 import { openNotebook } from '../src/notebook/open';
-import { createFakeAlarms } from './fakes/alarms';
-import { createFakeAudio } from './fakes/audio';
-import { createFakeBackButton } from './fakes/backButton';
-import { createFakeClock } from './fakes/clock';
-import { createNodeCrypto } from './fakes/crypto';
-import { createFakeFilePicker } from './fakes/filePicker';
-import { createNodeFiles } from './fakes/files';
-import { createFakeFolders } from './fakes/folders';
-import { createFakeLifecycle } from './fakes/lifecycle';
-import { createFakeLinks } from './fakes/links';
+import { fakeAlarms } from './fakes/alarms';
+import { fakeAudio } from './fakes/audio';
+import { fakeBackButton } from './fakes/backButton';
+import { fakeClock } from './fakes/clock';
+import { fakeCrypto } from './fakes/crypto';
+import { fakeFilePicker } from './fakes/filePicker';
+import { fakeFiles } from './fakes/files';
+import { fakeFolders } from './fakes/folders';
+import { fakeLifecycle } from './fakes/lifecycle';
+import { fakeLinks } from './fakes/links';
 import { FakeMomentPicker } from './fakes/MomentPicker';
 import { fakeScreenEdges } from './fakes/screenEdges';
-import { createFakeShareSheet } from './fakes/shareSheet';
-import { createNodeSql } from './fakes/sql';
-import { createFakeSystemSettings } from './fakes/systemSettings';
+import { fakeShareSheet } from './fakes/shareSheet';
+import { fakeSql } from './fakes/sql';
+import { fakeSystemSettings } from './fakes/systemSettings';
 import { makeFolder, removeFolder } from './folder';
 
 const phones = new Set();
@@ -29,31 +29,31 @@ afterEach(async () => {
  */
 export function createPhone() {
   const folder = makeFolder();
-  const clock = createFakeClock();
-  const files = createNodeFiles(folder);
+  const clock = fakeClock();
+  const files = fakeFiles(folder);
   const lasting = {
-    alarms: createFakeAlarms(clock),
+    alarms: fakeAlarms(clock),
     clock,
-    crypto: createNodeCrypto(),
-    filePicker: createFakeFilePicker(files),
+    crypto: fakeCrypto(),
+    filePicker: fakeFilePicker(files),
     files,
-    folders: createFakeFolders(folder),
-    links: createFakeLinks(),
+    folders: fakeFolders(folder),
+    links: fakeLinks(),
     locale: () => phone.locale,
     MomentPicker: FakeMomentPicker,
-    shareSheet: createFakeShareSheet(),
-    systemSettings: createFakeSystemSettings(),
+    shareSheet: fakeShareSheet(),
+    systemSettings: fakeSystemSettings(),
   };
 
   function startProcess() {
-    const lifecycle = createFakeLifecycle();
+    const lifecycle = fakeLifecycle();
     const services = {
       ...lasting,
-      audio: createFakeAudio({ files, clock, lifecycle }),
-      backButton: createFakeBackButton(),
+      audio: fakeAudio({ files, clock, lifecycle }),
+      backButton: fakeBackButton(),
       lifecycle,
       screenEdges: fakeScreenEdges(),
-      sql: createNodeSql(folder),
+      sql: fakeSql(folder),
     };
     listenForAlarms(services);
     return services;

@@ -1,25 +1,25 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { openStore } from '../src/store/open';
-import { createFakeClock } from './fakes/clock';
-import { createFakeLifecycle } from './fakes/lifecycle';
-import { createNodeSealer } from './fakes/sealer';
-import { createNodeSql } from './fakes/sql';
+import { fakeClock } from './fakes/clock';
+import { fakeLifecycle } from './fakes/lifecycle';
+import { fakeSealer } from './fakes/sealer';
+import { fakeSql } from './fakes/sql';
 import { makeFolder, removeFolder } from './folder';
 
 /** The real store on real files, with no app around it. */
 export async function openTestStore(folder = makeFolder()) {
   const parts = {
-    sql: createNodeSql(folder),
-    clock: createFakeClock(),
-    sealer: createNodeSealer(),
+    sql: fakeSql(folder),
+    clock: fakeClock(),
+    sealer: fakeSealer(),
   };
   const store = await openStore(parts);
   return {
     ...parts,
     store,
     folder,
-    lifecycle: createFakeLifecycle(),
+    lifecycle: fakeLifecycle(),
     /** Every file's bytes, one character each. */
     bytes: () =>
       readdirSync(folder)

@@ -10,12 +10,12 @@ import { createDrafts } from '../../src/editing/drafts';
 import { createI18n } from '../../src/i18n';
 import { clipPath } from '../../src/model/paths';
 import { openStore } from '../../src/store/open';
-import { createFakeAudio } from '../../test/fakes/audio';
-import { createFakeClock } from '../../test/fakes/clock';
-import { createNodeFiles } from '../../test/fakes/files';
-import { createFakeLifecycle } from '../../test/fakes/lifecycle';
+import { fakeAudio } from '../../test/fakes/audio';
+import { fakeClock } from '../../test/fakes/clock';
+import { fakeFiles } from '../../test/fakes/files';
+import { fakeLifecycle } from '../../test/fakes/lifecycle';
 import { playable } from '../../test/fakes/sound';
-import { createNodeSql } from '../../test/fakes/sql';
+import { fakeSql } from '../../test/fakes/sql';
 
 const MINUTE = 60_000;
 const { t } = createI18n('en');
@@ -24,7 +24,7 @@ const rigs = [];
 /** The audio rules on a real store and real files, with one new audio note open. */
 async function setUp({ os = 'android', vault = {} } = {}) {
   const root = mkdtempSync(join(tmpdir(), 'audio-'));
-  const files = createNodeFiles(root);
+  const files = fakeFiles(root);
   const busy = new Set();
   let run = 0;
 
@@ -49,9 +49,9 @@ async function setUp({ os = 'android', vault = {} } = {}) {
     root,
     files,
     async launch() {
-      const clock = createFakeClock();
-      const lifecycle = createFakeLifecycle();
-      const sql = createNodeSql(root);
+      const clock = fakeClock();
+      const lifecycle = fakeLifecycle();
+      const sql = fakeSql(root);
       const open = async path =>
         watched(await sql.open(path), ['query', 'batch']);
       const store = await openStore({ sql: { ...sql, open }, clock });
@@ -68,7 +68,7 @@ async function setUp({ os = 'android', vault = {} } = {}) {
           'freeBytes',
         ]),
       };
-      const phone = createFakeAudio(ports, os);
+      const phone = fakeAudio(ports, os);
       const audio = createAudio({
         ...ports,
         devices: phone,

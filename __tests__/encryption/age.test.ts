@@ -26,7 +26,7 @@ import {
   DataTruncated,
   pipe,
 } from '../../src/model/bytes';
-import { createNodeCrypto } from '../../test/fakes/crypto';
+import { fakeCrypto } from '../../test/fakes/crypto';
 import { makeFolder, removeFolder } from '../../test/folder';
 import {
   collect,
@@ -39,7 +39,7 @@ const PASSPHRASE = 'correct hörse 電池';
 const CHUNK = 65_536;
 const SIZES = [0, 1, CHUNK - 1, CHUNK, CHUNK + 1, 2 * CHUNK, 3 * CHUNK + 7];
 
-const native = createNodeCrypto();
+const native = fakeCrypto();
 const noble = { ...browserCrypto, workFactor: 4 };
 const sha256 = bytes => createHash('sha256').update(bytes).digest('hex');
 

@@ -15,7 +15,7 @@ import { newNote } from '../../src/model/content';
 import { runNotebook } from '../../src/notebook/run';
 import { LockClosed, SealBroken } from '../../src/ports/sealer';
 import { StorageFull } from '../../src/store/errors';
-import { createNodeCrypto } from '../../test/fakes/crypto';
+import { fakeCrypto } from '../../test/fakes/crypto';
 import {
   bytesIn,
   PASSPHRASE,
@@ -321,7 +321,7 @@ describe('the passphrase and the recovery code', () => {
   });
 
   test('a recovery code survives case, spacing and look-alikes', () => {
-    const crypto = createNodeCrypto();
+    const crypto = fakeCrypto();
     const alike = {
       0: 'oOD\u043e\u0660',
       1: 'lIi',

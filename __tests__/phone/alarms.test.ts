@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { createAlarms } from '../../src/phone/alarms';
+import { phoneAlarms } from '../../src/phone/alarms';
 
 const labels = { channel: 'Reminders', snooze: 'Snooze 10 min' };
 const alarm = {
@@ -31,7 +31,7 @@ function onPhone(os, { exact = true, status = 1 } = {}) {
   );
   NativeModules.NotifeeApiModule = native;
   const library = jest.requireActual('@notifee/react-native');
-  const alarms = createAlarms(library, os);
+  const alarms = phoneAlarms(library, os);
 
   async function arm() {
     await alarms.arm(alarm, labels);

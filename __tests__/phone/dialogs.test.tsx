@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { createMomentPicker } from '../../src/phone/momentPicker';
+import { phoneMomentPicker } from '../../src/phone/momentPicker';
 import { phoneShareSheet } from '../../src/phone/shareSheet';
 
 const value = new Date(2027, 0, 8, 9);
@@ -14,7 +14,7 @@ async function showPicker(os) {
       dismiss: jest.fn(() => Promise.reject(new Error('E_NO_ACTIVITY'))),
     },
   };
-  const Picker = createMomentPicker(library, os);
+  const Picker = phoneMomentPicker(library, os);
   const props = {
     onPick: jest.fn(),
     onError: jest.fn(),

@@ -1,12 +1,12 @@
-import { createFilePicker } from '../../src/phone/filePicker';
-import { createFiles } from '../../src/phone/files';
-import { createFolders } from '../../src/phone/folders';
-import { createLifecycle } from '../../src/phone/lifecycle';
-import { createFileLibraries, ROOT } from '../../test/fakes/fileLibraries';
+import { phoneFilePicker } from '../../src/phone/filePicker';
+import { phoneFiles } from '../../src/phone/files';
+import { phoneFolders } from '../../src/phone/folders';
+import { phoneLifecycle } from '../../src/phone/lifecycle';
+import { fakeFileLibraries, ROOT } from '../../test/fakes/fileLibraries';
 
 describe.each(['android', 'ios'])('on %s', os => {
   test('private files keep their bytes through appends, a copy and a move', async () => {
-    const files = createFiles(createFileLibraries(os));
+    const files = phoneFiles(fakeFileLibraries(os));
     await files.append('tmp/a', Uint8Array.of(9, 0, 255, 9).subarray(1, 3));
     await files.append('tmp/a', Uint8Array.of(7));
     await files.copy('tmp/a', 'tmp/b');
@@ -21,8 +21,8 @@ describe.each(['android', 'ios'])('on %s', os => {
   });
 
   test('removing fails only if the file stays', async () => {
-    const libraries = createFileLibraries(os);
-    const files = createFiles(libraries);
+    const libraries = fakeFileLibraries(os);
+    const files = phoneFiles(libraries);
     await expect(files.remove('tmp/a')).resolves.toBeUndefined();
     await files.append('tmp/a', Uint8Array.of(1));
     jest
@@ -34,26 +34,26 @@ describe.each(['android', 'ios'])('on %s', os => {
   });
 
   test('every launch sets the backup flag, where there is one', async () => {
-    const libraries = createFileLibraries(os);
-    await createFiles(libraries).list('tmp');
-    await createFiles(libraries).list('tmp');
+    const libraries = fakeFileLibraries(os);
+    await phoneFiles(libraries).list('tmp');
+    await phoneFiles(libraries).list('tmp');
     expect(libraries.excluded).toEqual(os === 'ios' ? [ROOT, ROOT] : []);
   });
 
   test('a folder that could not be made at launch is made later', async () => {
-    const libraries = createFileLibraries(os);
+    const libraries = fakeFileLibraries(os);
     jest
       .spyOn(libraries.blobUtil.fs, 'mkdir')
       .mockRejectedValueOnce(new Error('ENOSPC'));
-    expect(await createFiles(libraries).list('audio')).toEqual([]);
+    expect(await phoneFiles(libraries).list('audio')).toEqual([]);
   });
 
   test.each(['Plain.txt', '100%.txt', '50%25 a%2Fb #1 + é 会.txt'])(
     '%s is written, copied, read back and removed under its own name',
     async name => {
-      const libraries = createFileLibraries(os);
-      await createFiles(libraries).append('audio/a.m4a', Buffer.from('clip'));
-      const folder = await createFolders({ ...libraries, root: ROOT }).choose();
+      const libraries = fakeFileLibraries(os);
+      await phoneFiles(libraries).append('audio/a.m4a', Buffer.from('clip'));
+      const folder = await phoneFolders({ ...libraries, root: ROOT }).choose();
 
       await folder.writeText(name, 'héllo');
       await folder.writeCopy(`copy ${name}`, 'audio/a.m4a');
@@ -63,7 +63,7 @@ describe.each(['android', 'ios'])('on %s', os => {
       });
 
       await folder.readCopy(`copy ${name}`, 'tmp/back');
-      expect(await createFiles(libraries).size('tmp/back')).toBe(4);
+      expect(await phoneFiles(libraries).size('tmp/back')).toBe(4);
 
       await folder.remove(name);
       await folder.remove(name);
@@ -76,13 +76,13 @@ describe.each(['android', 'ios'])('on %s', os => {
   );
 
   test('picking leaves the originals alone, and no copy behind', async () => {
-    const libraries = createFileLibraries(os);
-    const files = createFiles(libraries);
+    const libraries = fakeFileLibraries(os);
+    const files = phoneFiles(libraries);
     await files.list('tmp');
     libraries.addToChosen('50% #1.txt', 'milk');
     libraries.addToChosen('unread.txt', 'eggs');
 
-    const picked = await createFilePicker({ ...libraries, root: ROOT }).pick();
+    const picked = await phoneFilePicker({ ...libraries, root: ROOT }).pick();
     expect(picked.map(file => file.name)).toEqual(['50% #1.txt', 'unread.txt']);
     await picked[0].copyTo('tmp/a');
     for (const file of picked) await file.release();
@@ -93,8 +93,8 @@ describe.each(['android', 'ios'])('on %s', os => {
   });
 
   test('a cancel picks no file, and any other failure is passed on', async () => {
-    const libraries = createFileLibraries(os);
-    const picker = createFilePicker({ ...libraries, root: ROOT });
+    const libraries = fakeFileLibraries(os);
+    const picker = phoneFilePicker({ ...libraries, root: ROOT });
     jest
       .spyOn(libraries.picker, 'pick')
       .mockRejectedValueOnce({ code: 'OPERATION_CANCELED' })
@@ -104,8 +104,8 @@ describe.each(['android', 'ios'])('on %s', os => {
   });
 
   test('a cancel or a refusal gives no folder, and any other failure is passed on', async () => {
-    const libraries = createFileLibraries(os);
-    const folders = createFolders({ ...libraries, root: ROOT });
+    const libraries = fakeFileLibraries(os);
+    const folders = phoneFolders({ ...libraries, root: ROOT });
     jest
       .spyOn(libraries.picker, 'pickDirectory')
       .mockRejectedValueOnce({ code: 'OPERATION_CANCELED' })
@@ -121,9 +121,9 @@ describe.each(['android', 'ios'])('on %s', os => {
 });
 
 test('a file that iCloud Drive keeps off the phone is listed under its own name', async () => {
-  const libraries = createFileLibraries('ios');
+  const libraries = fakeFileLibraries('ios');
   libraries.addToChosen('.Plan.txt.icloud', '');
-  const folder = await createFolders({ ...libraries, root: ROOT }).choose();
+  const folder = await phoneFolders({ ...libraries, root: ROOT }).choose();
   expect(await folder.list()).toEqual(['Plan.txt']);
 });
 
@@ -131,7 +131,7 @@ test('only leaving the screen and coming back count as changes of presence', () 
   const listeners = new Set();
   const emit = state => listeners.forEach(listener => listener(state));
   const seen = [];
-  const stop = createLifecycle({
+  const stop = phoneLifecycle({
     currentState: 'active',
     addEventListener(_event, listener) {
       listeners.add(listener);

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
-import { createLinks } from '../../src/phone/links';
+import { phoneLinks } from '../../src/phone/links';
 
 const NEW_TEXT = 'privacynotes://new/text';
 const LINK = { kind: 'link', url: NEW_TEXT };
@@ -11,7 +11,7 @@ function launchedWith(initialUrl) {
     events.on(name, listener);
     return { remove: () => events.off(name, listener) };
   };
-  const links = createLinks(
+  const links = phoneLinks(
     { addEventListener, getInitialURL: async () => phone.initialUrl },
     { addEventListener },
   );

@@ -1,10 +1,10 @@
 import { newNote } from '../../src/model/content';
-import { createPhoneSql } from '../../src/phone/sql';
+import { phoneSql } from '../../src/phone/sql';
 import { StorageFull } from '../../src/store/errors';
 import { openStore } from '../../src/store/open';
-import { createFakeClock } from '../../test/fakes/clock';
-import { createNodeSealer } from '../../test/fakes/sealer';
-import { createNodeSql } from '../../test/fakes/sql';
+import { fakeClock } from '../../test/fakes/clock';
+import { fakeSealer } from '../../test/fakes/sealer';
+import { fakeSql } from '../../test/fakes/sql';
 import { makeFolder, removeFolder } from '../../test/folder';
 
 const ROOT = '/data/app/files/notebook';
@@ -17,7 +17,7 @@ let database;
 let library;
 beforeEach(async () => {
   folder = makeFolder();
-  driver = createNodeSql(folder);
+  driver = fakeSql(folder);
   database = await driver.open('notes.db');
   const connection = {
     executeAsync: async (sql, params) => ({
@@ -42,11 +42,11 @@ function refuseOnce(message) {
 }
 
 test('the store runs on the adapter, inside the private folder', async () => {
-  const sql = createPhoneSql(library, ROOT);
+  const sql = phoneSql(library, ROOT);
   const store = await openStore({
     sql,
-    clock: createFakeClock(),
-    sealer: createNodeSealer(),
+    clock: fakeClock(),
+    sealer: fakeSealer(),
   });
   const note = newNote(
     { title: '', body: { type: 'text', text: 'milk' }, locked: true },
@@ -71,13 +71,13 @@ test('a connection left from before a reload is replaced', async () => {
   refuseOnce(
     `[NativeNitroSQLiteException][DatabaseCannotBeOpened] ${ALREADY_OPEN}`,
   );
-  await createPhoneSql(library, ROOT).open('notes.db');
+  await phoneSql(library, ROOT).open('notes.db');
   expect(library.native.close).toHaveBeenCalledWith('notes.db');
 });
 
 test('a connection that is still in use is left alone', async () => {
   refuseOnce(ALREADY_OPEN);
-  await expect(createPhoneSql(library, ROOT).open('notes.db')).rejects.toThrow(
+  await expect(phoneSql(library, ROOT).open('notes.db')).rejects.toThrow(
     ALREADY_OPEN,
   );
   expect(library.native.close).not.toHaveBeenCalled();

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { screen } from '@testing-library/react-native';
-import { createFilePicker } from '../../src/phone/filePicker';
+import { phoneFilePicker } from '../../src/phone/filePicker';
 import { settle } from '../../test/app';
 import {
   DUE,
@@ -351,7 +351,7 @@ describe("the phone's picker", () => {
     };
     return {
       ...FileSystem,
-      ...createFilePicker({
+      ...phoneFilePicker({
         picker,
         fileAccess: { FileSystem },
         os,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { emptyBody } from '../../src/model/content';
 import { NOTE_TYPES } from '../../src/model/note';
 import { newReminder } from '../../src/model/reminder';
-import { createMomentPicker } from '../../src/phone/momentPicker';
+import { phoneMomentPicker } from '../../src/phone/momentPicker';
 import { addNotes, launchApp, restartApp, settle } from '../../test/app';
 import { createPhone } from '../../test/phone';
 import { finishPresenting } from '../../test/stack';
@@ -178,7 +178,7 @@ describe('the sheet', () => {
     'takes a date and a time from the %s pickers',
     async os => {
       const dialog = { open: jest.fn() };
-      phone.services.MomentPicker = createMomentPicker(
+      phone.services.MomentPicker = phoneMomentPicker(
         { default: View, DateTimePickerAndroid: dialog },
         os,
       );

@@ -1,4 +1,4 @@
-import { clock, moveClockForward } from '../standins/clock';
+import { browserClock, moveClockForward } from '../standins/clock';
 import type { PanelSection } from './types';
 
 const MINUTES = {
@@ -18,7 +18,7 @@ const dayAndTime = new Intl.DateTimeFormat('en-GB', {
 
 export const clockSection: PanelSection = {
   title: 'Clock',
-  status: () => dayAndTime.format(clock.now()),
+  status: () => dayAndTime.format(browserClock.now()),
   controls: Object.entries(MINUTES).map(([label, minutes]) => ({
     label,
     run: () => moveClockForward(minutes * 60_000),

@@ -1,5 +1,5 @@
 import {
-  alarms,
+  browserAlarms,
   exactAlarmsDenied,
   notificationsDenied,
 } from '../standins/alarms';
@@ -7,19 +7,21 @@ import type { PanelSection } from './types';
 
 export const notificationsSection: PanelSection = {
   title: 'Notifications',
-  status: () => `${alarms.state.getState().pending.length} pending`,
+  status: () => `${browserAlarms.state.getState().pending.length} pending`,
   controls: [
     { label: 'Deny notifications', state: notificationsDenied },
     { label: 'Deny exact alarms', state: exactAlarmsDenied },
-    { label: 'Force-stop', restarts: true, run: alarms.forceStop },
+    { label: 'Force-stop', restarts: true, run: browserAlarms.forceStop },
     {
       label: 'Launch from a notification',
       restarts: true,
       run: () =>
-        alarms.state.setState(({ shown: [launch = null, ...shown] }) => ({
-          launch,
-          shown,
-        })),
+        browserAlarms.state.setState(
+          ({ shown: [launch = null, ...shown] }) => ({
+            launch,
+            shown,
+          }),
+        ),
     },
   ],
 };

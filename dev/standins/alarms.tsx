@@ -1,5 +1,5 @@
 import { createRoot } from 'react-dom/client';
-import { clock } from './clock';
+import { browserClock } from './clock';
 import { NotificationShade } from './NotificationShade';
 import { createScheduler } from './scheduler';
 import { lastingSwitch } from './switches';
@@ -9,15 +9,17 @@ const TICK_MS = 200;
 
 export const notificationsDenied = lastingSwitch('notifications-denied');
 export const exactAlarmsDenied = lastingSwitch('exact-alarms-denied');
-export const alarms = createScheduler(clock);
+export const browserAlarms = createScheduler(browserClock);
 
-alarms.state.setState(JSON.parse(localStorage.getItem(KEY) ?? '{}') as object);
-alarms.state.subscribe(state =>
+browserAlarms.state.setState(
+  JSON.parse(localStorage.getItem(KEY) ?? '{}') as object,
+);
+browserAlarms.state.subscribe(state =>
   localStorage.setItem(KEY, JSON.stringify(state)),
 );
 
 function followSwitches(): void {
-  alarms.state.setState({
+  browserAlarms.state.setState({
     denied: notificationsDenied.getState().on,
     exact: !exactAlarmsDenied.getState().on,
   });
@@ -27,11 +29,11 @@ exactAlarmsDenied.subscribe(followSwitches);
 followSwitches();
 
 function tick(): void {
-  void alarms.deliverDue();
-  clock.after(TICK_MS, tick);
+  void browserAlarms.deliverDue();
+  browserClock.after(TICK_MS, tick);
 }
 tick();
 
 createRoot(document.body.appendChild(document.createElement('div'))).render(
-  <NotificationShade scheduler={alarms} />,
+  <NotificationShade scheduler={browserAlarms} />,
 );

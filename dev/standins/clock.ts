@@ -30,7 +30,7 @@ function arm(timer: Timer): void {
   );
 }
 
-export const clock: Clock = {
+export const browserClock: Clock = {
   now,
   uptime: () => performance.now() + lead.getState().ms,
   after(ms, task) {

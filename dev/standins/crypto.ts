@@ -6,7 +6,7 @@ import { randomBytes } from '@noble/hashes/utils.js';
 import type { Crypto } from '../../src/ports/crypto';
 
 /** The same primitives in JavaScript, at the phone's work factor, since a backup made here may hold real notes. */
-export const crypto: Crypto = {
+export const browserCrypto: Crypto = {
   workFactor: 17,
   random: randomBytes,
   sha256: () => sha256.create(),

@@ -1,5 +1,5 @@
 import type { FilePicker, PickedFile } from '../../src/ports/filePicker';
-import { files } from './files';
+import { browserFiles } from './files';
 
 const PIECE_BYTES = 8 * 1024 * 1024;
 
@@ -10,14 +10,17 @@ function open(file: File): PickedFile {
       let offset = 0;
       do {
         const piece = file.slice(offset, (offset += PIECE_BYTES));
-        await files.append(path, new Uint8Array(await piece.arrayBuffer()));
+        await browserFiles.append(
+          path,
+          new Uint8Array(await piece.arrayBuffer()),
+        );
       } while (offset < file.size);
     },
     release: () => Promise.resolve(),
   };
 }
 
-export const filePicker: FilePicker = {
+export const browserFilePicker: FilePicker = {
   pick: () =>
     new Promise(resolve => {
       const input = document.createElement('input');

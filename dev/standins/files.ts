@@ -3,7 +3,7 @@ import { callDisk, diskFull, requireRoom } from './disk/client';
 
 const FULL = 'No space left on device';
 
-export const files: PrivateFiles = {
+export const browserFiles: PrivateFiles = {
   list: folder => callDisk('list', folder),
   size: path => callDisk('size', path),
   read: (path, offset, length) => callDisk('read', path, offset, length),
@@ -25,6 +25,10 @@ export const files: PrivateFiles = {
 };
 
 export async function readWholeFile(path: string): Promise<Blob> {
-  const bytes = await files.read(path, 0, (await files.size(path)) ?? 0);
+  const bytes = await browserFiles.read(
+    path,
+    0,
+    (await browserFiles.size(path)) ?? 0,
+  );
   return new Blob([bytes as Uint8Array<ArrayBuffer>]);
 }

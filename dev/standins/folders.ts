@@ -1,6 +1,6 @@
 import type { ChosenFolder, Folders } from '../../src/ports/folders';
 import { nullIfMissing } from './disk/plainFiles';
-import { files, readWholeFile } from './files';
+import { browserFiles, readWholeFile } from './files';
 
 declare global {
   function showDirectoryPicker(options: {
@@ -24,7 +24,7 @@ function openFolder(folder: FileSystemDirectoryHandle): ChosenFolder {
     writeCopy: async (name, path) => write(name, await readWholeFile(path)),
     async readCopy(name, path) {
       const file = await (await folder.getFileHandle(name)).getFile();
-      await files.append(path, new Uint8Array(await file.arrayBuffer()));
+      await browserFiles.append(path, new Uint8Array(await file.arrayBuffer()));
     },
     async remove(name) {
       await folder.removeEntry(name).catch(nullIfMissing);
@@ -33,7 +33,7 @@ function openFolder(folder: FileSystemDirectoryHandle): ChosenFolder {
   };
 }
 
-export const folders: Folders = {
+export const browserFolders: Folders = {
   async choose() {
     try {
       return openFolder(await showDirectoryPicker({ mode: 'readwrite' }));

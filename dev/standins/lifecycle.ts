@@ -18,6 +18,6 @@ inBackground.subscribe(({ on }) => {
 });
 document.addEventListener('visibilitychange', refresh);
 
-export const lifecycle: Lifecycle = {
+export const browserLifecycle: Lifecycle = {
   subscribe: listener => presence.subscribe(next => listener(next)),
 };

@@ -3,7 +3,7 @@ import type { Arrival, Links } from '../../src/ports/links';
 const LAUNCH_KEY = 'launch-arrival';
 const listeners = new Set<(arrival: Arrival) => void>();
 
-export const links: Links = {
+export const browserLinks: Links = {
   subscribe(listener) {
     listeners.add(listener);
     const launch = sessionStorage.getItem(LAUNCH_KEY);

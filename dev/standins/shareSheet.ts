@@ -2,7 +2,7 @@ import type { ShareSheet } from '../../src/ports/shareSheet';
 import './shareSheet.css';
 
 /** Shows what another app would be handed, and hands it to none. */
-export const shareSheet: ShareSheet = {
+export const browserShareSheet: ShareSheet = {
   offer: ({ text }) =>
     new Promise(resolve => {
       const sheet = element('dialog', {

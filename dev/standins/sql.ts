@@ -4,7 +4,7 @@ import { callDisk, requireRoom } from './disk/client';
 const FULL = 'database or disk is full';
 const WRITES = /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|VACUUM)\b/i;
 
-export const sql: Sql = {
+export const browserSql: Sql = {
   async open(path) {
     const connection = await callDisk('open', path);
     return {

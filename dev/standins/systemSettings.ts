@@ -7,7 +7,7 @@ import type {
 /** The panel's switches stand in for the system's settings, and it shows which page was asked for. */
 export const openedSettings = createStore<SettingsPage | null>(() => null);
 
-export const systemSettings: SystemSettings = {
+export const browserSystemSettings: SystemSettings = {
   open: (page = 'application') =>
     Promise.resolve(openedSettings.setState(page)),
 };

@@ -12,7 +12,7 @@ const ourNotification = v.object({
   data: v.object({ noteId: v.string(), at: v.string(), title: v.string() }),
 });
 
-export function createAlarms(library: typeof Library, os: string): Alarms {
+export function phoneAlarms(library: typeof Library, os: string): Alarms {
   const { default: notifee, AlarmType, EventType } = library;
   const { SECRET } = library.AndroidVisibility;
   const { HIGH } = library.AndroidImportance;

@@ -1,7 +1,7 @@
 import type { BackHandler } from 'react-native';
 import type { BackButton } from '../ports/backButton';
 
-export function createBackButton(library: typeof BackHandler): BackButton {
+export function phoneBackButton(library: typeof BackHandler): BackButton {
   return {
     claim(handler) {
       const subscription = library.addEventListener('hardwareBackPress', () => {

@@ -36,7 +36,7 @@ interface Library {
   ): void;
 }
 
-export function createCrypto(
+export function phoneCrypto(
   library: Library,
   workFactor = PHONE_WORK_FACTOR,
 ): Crypto {

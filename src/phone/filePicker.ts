@@ -12,7 +12,7 @@ interface Libraries {
   readonly root: string;
 }
 
-export function createFilePicker({
+export function phoneFilePicker({
   picker,
   fileAccess: { FileSystem },
   os,

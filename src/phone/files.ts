@@ -17,7 +17,7 @@ export function privateFolder(blobUtil: ReactNativeBlobUtil): string {
 }
 
 /** Also lays out the private folder and keeps it out of iCloud, at every launch. */
-export function createFiles({
+export function phoneFiles({
   base64,
   blobUtil,
   fileAccess: { FileSystem },

@@ -12,7 +12,7 @@ interface Libraries {
   readonly root: string;
 }
 
-export function createFolders({
+export function phoneFolders({
   picker,
   fileAccess: { AndroidScoped, FileSystem },
   root,

@@ -12,28 +12,28 @@ import * as base64 from 'react-native-quick-base64';
 import quickCrypto from 'react-native-quick-crypto';
 import { systemClock } from '../ports/clock';
 import type { Services } from '../ports/services';
-import { createAlarms } from './alarms';
+import { phoneAlarms } from './alarms';
 import { phoneAudio } from './audio';
-import { createBackButton } from './backButton';
-import { createCrypto } from './crypto';
-import { createFilePicker } from './filePicker';
-import { createFiles, privateFolder } from './files';
-import { createFolders } from './folders';
-import { createLifecycle } from './lifecycle';
-import { createLinks } from './links';
-import { createMomentPicker } from './momentPicker';
+import { phoneBackButton } from './backButton';
+import { phoneCrypto } from './crypto';
+import { phoneFilePicker } from './filePicker';
+import { phoneFiles, privateFolder } from './files';
+import { phoneFolders } from './folders';
+import { phoneLifecycle } from './lifecycle';
+import { phoneLinks } from './links';
+import { phoneMomentPicker } from './momentPicker';
 import { phoneScreenEdges } from './screenEdges';
 import { phoneShareSheet } from './shareSheet';
 import session from './specs/NativeAudioSession';
 import edges from './specs/NativeScreenEdgesAndroid';
-import { createPhoneSql } from './sql';
+import { phoneSql } from './sql';
 import { phoneSystemSettings } from './systemSettings';
 
 const os = Platform.OS;
 const root = privateFolder(blobUtil);
 
 export const services: Services = {
-  alarms: createAlarms(notifee, os),
+  alarms: phoneAlarms(notifee, os),
   audio: phoneAudio({
     sound: createSound(),
     session,
@@ -42,18 +42,18 @@ export const services: Services = {
     os,
     root,
   }),
-  backButton: createBackButton(BackHandler),
+  backButton: phoneBackButton(BackHandler),
   clock: systemClock,
-  crypto: createCrypto(quickCrypto),
-  filePicker: createFilePicker({ picker, fileAccess, os, root }),
-  files: createFiles({ base64, blobUtil, fileAccess, os }),
-  folders: createFolders({ picker, fileAccess, root }),
-  lifecycle: createLifecycle(AppState),
-  links: createLinks(Linking, AppState),
+  crypto: phoneCrypto(quickCrypto),
+  filePicker: phoneFilePicker({ picker, fileAccess, os, root }),
+  files: phoneFiles({ base64, blobUtil, fileAccess, os }),
+  folders: phoneFolders({ picker, fileAccess, root }),
+  lifecycle: phoneLifecycle(AppState),
+  links: phoneLinks(Linking, AppState),
   locale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
-  MomentPicker: createMomentPicker(pickers, os),
+  MomentPicker: phoneMomentPicker(pickers, os),
   screenEdges: phoneScreenEdges(edges),
   shareSheet: phoneShareSheet(Share),
-  sql: createPhoneSql(NitroSQLite, root),
+  sql: phoneSql(NitroSQLite, root),
   systemSettings: phoneSystemSettings(permissions),
 };

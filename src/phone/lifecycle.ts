@@ -2,7 +2,7 @@ import type { AppState } from 'react-native';
 import type { Lifecycle } from '../ports/lifecycle';
 
 /** iOS's "inactive", as under Control Centre or a permission prompt, is not a change of presence. */
-export function createLifecycle(
+export function phoneLifecycle(
   appState: Pick<typeof AppState, 'addEventListener' | 'currentState'>,
 ): Lifecycle {
   return {

@@ -10,7 +10,7 @@ const SHARED_TEXT = 'shared-text:';
  * with no event. So the initial URL is read at each return to the foreground,
  * and its id tells whether it is new.
  */
-export function createLinks(
+export function phoneLinks(
   linking: typeof Linking,
   appState: typeof AppState,
 ): Links {

@@ -2,7 +2,7 @@ import type * as Library from '@react-native-community/datetimepicker';
 import { useEffect } from 'react';
 import type { MomentPicker, MomentPickerProps } from '../ports/momentPicker';
 
-export function createMomentPicker(
+export function phoneMomentPicker(
   { default: Picker, DateTimePickerAndroid }: typeof Library,
   os: string,
 ): MomentPicker {

@@ -5,7 +5,7 @@ import type { Sql, SqlValue } from '../ports/sql';
  * `root` is the absolute path of the private folder. It must lie directly in
  * the documents folder, since the library takes only paths relative to that.
  */
-export function createPhoneSql(
+export function phoneSql(
   library: Pick<typeof NitroSQLite, 'open' | 'native'>,
   root: string,
 ): Sql {

@@ -1,7 +1,7 @@
 import { createScheduler } from '../../dev/standins/scheduler';
 
 /** Nothing rings until a test calls `deliverDue`. */
-export function createFakeAlarms(clock) {
+export function fakeAlarms(clock) {
   const scheduler = createScheduler(clock);
   return {
     ...scheduler,

@@ -1,9 +1,9 @@
 import { phoneAudio } from '../../src/phone/audio';
-import { createFakeSound, ROOT } from './sound';
+import { fakeSound, ROOT } from './sound';
 
 /** The real phone adapter on fake libraries, with the controls of the person who holds the phone. */
-export function createFakeAudio({ files, clock, lifecycle }, os = 'android') {
-  const sound = createFakeSound(files, os);
+export function fakeAudio({ files, clock, lifecycle }, os = 'android') {
+  const sound = fakeSound(files, os);
   const interruptions = new Set();
   const hidings = new Set();
   const emitter = listeners => listener => {

@@ -1,10 +1,10 @@
-import { createBackButton } from '../../src/phone/backButton';
+import { phoneBackButton } from '../../src/phone/backButton';
 
 /** The phone's adapter on a BackHandler that a test can press. */
-export function createFakeBackButton() {
+export function fakeBackButton() {
   const listeners = new Set();
   return {
-    ...createBackButton({
+    ...phoneBackButton({
       addEventListener(_event, listener) {
         listeners.add(listener);
         return { remove: () => listeners.delete(listener) };

@@ -1,5 +1,5 @@
 /** A clock that stands still until a test moves it. */
-export function createFakeClock(start = Date.UTC(2027, 0, 7, 9)) {
+export function fakeClock(start = Date.UTC(2027, 0, 7, 9)) {
   let now = start;
   let elapsed = 0;
   const timers = new Set();

@@ -1,8 +1,8 @@
 import nodeCrypto from 'node:crypto';
-import { createCrypto } from '../../src/phone/crypto';
+import { phoneCrypto } from '../../src/phone/crypto';
 import type { Crypto } from '../../src/ports/crypto';
 
 /** The phone's own adapter on Node's OpenSSL, with a work factor that costs no time. */
-export function createNodeCrypto(workFactor = 4): Crypto {
-  return createCrypto(nodeCrypto, workFactor);
+export function fakeCrypto(workFactor = 4): Crypto {
+  return phoneCrypto(nodeCrypto, workFactor);
 }

@@ -10,7 +10,7 @@ const FOLDER = Symbol('folder');
 export const ROOT = `${DOCUMENTS}/notebook`;
 
 /** Blob-util, file-access and the documents picker on one disk, with the quirks of their native code. */
-export function createFileLibraries(os) {
+export function fakeFileLibraries(os) {
   const android = os === 'android';
   const disk = new Map([
     [DOCUMENTS, FOLDER],

@@ -3,7 +3,7 @@ import type { PrivateFiles } from '../../src/ports/files';
 
 type Contents = Record<string, string | Uint8Array | Error>;
 
-export function createFakeFilePicker(files: PrivateFiles) {
+export function fakeFilePicker(files: PrivateFiles) {
   const picker = {
     /** What the user picks next, by name. An error stands for a file that cannot be read. */
     offered: {} as Contents,

@@ -11,7 +11,7 @@ async function nextTurn<T>(work: () => T): Promise<T> {
 }
 
 /** The private folder on a real directory. Lower `room` to fill the disk. */
-export function createNodeFiles(root: string): PrivateFiles & { room: number } {
+export function fakeFiles(root: string): PrivateFiles & { room: number } {
   const at = (path: string) => join(root, path);
   for (const folder of [AUDIO_FOLDER, TEMP_FOLDER]) {
     fs.mkdirSync(at(folder), { recursive: true });

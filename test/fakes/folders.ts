@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { ChosenFolder } from '../../src/ports/folders';
 
 /** The folder that the user picks whenever the app asks for one. */
-export function createFakeFolders(privateFolderPath: string) {
+export function fakeFolders(privateFolderPath: string) {
   const contents = new Map<string, Buffer>();
 
   function open(): ChosenFolder {

@@ -1,4 +1,4 @@
-export function createFakeLifecycle() {
+export function fakeLifecycle() {
   const listeners = new Set();
   return {
     subscribe(listener) {

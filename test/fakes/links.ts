@@ -1,5 +1,5 @@
 /** What arrives before anyone subscribes is what launched the app. */
-export function createFakeLinks() {
+export function fakeLinks() {
   const listeners = new Set();
   let launch = null;
 

@@ -1,4 +1,4 @@
-export function createFakeShareSheet() {
+export function fakeShareSheet() {
   const offered = [];
   return {
     offered,

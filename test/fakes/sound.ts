@@ -4,7 +4,7 @@ export const playable = durationMs => Buffer.from(`mdat moov ${durationMs}`);
 export const ROOT = '/data/notebook';
 
 /** react-native-nitro-sound 0.2.19, with the quirks that its Kotlin and Swift sources show. */
-export function createFakeSound(files, os) {
+export function fakeSound(files, os) {
   const android = os === 'android';
   const listeners = {};
   const state = {

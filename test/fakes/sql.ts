@@ -11,7 +11,7 @@ const PREFIX = '[NativeNitroSQLiteException][SqlExecutionError] ';
 const FULL = 'database or disk is full';
 const WRITES_OUTSIDE_A_BATCH = /^(VACUUM|PRAGMA wal_checkpoint)/;
 
-export interface NodeSql extends Sql {
+export interface FakeSql extends Sql {
   /** Every statement that reached the database, oldest first. Empty it with `log.length = 0`. */
   readonly log: SqlStatement[];
   /** While true, every write fails as it does on a full disk. */
@@ -29,7 +29,7 @@ export interface NodeSql extends Sql {
 }
 
 /** The test driver, on real files in `folder`, with switches for faults. */
-export function createNodeSql(folder: string): NodeSql {
+export function fakeSql(folder: string): FakeSql {
   const real = createLibsql(folder);
   const open = new Set<Database>();
   const holds = new Set<{ pattern: RegExp; released: Promise<void> }>();
@@ -47,7 +47,7 @@ export function createNodeSql(folder: string): NodeSql {
     for (const statement of statements) driver.log.push(statement);
   }
 
-  const driver: NodeSql = {
+  const driver: FakeSql = {
     log: [],
     full: false,
     delayMs: 0,

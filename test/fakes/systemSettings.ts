@@ -1,4 +1,4 @@
-export function createFakeSystemSettings() {
+export function fakeSystemSettings() {
   const opened = [];
   return {
     opened,

@@ -5,7 +5,7 @@ import { Reading, type ReadNote } from '../../src/import/Reading';
 import { Spool } from '../../src/import/Spool';
 import { untitledNames } from '../../src/import/wording';
 import { systemClock } from '../../src/ports/clock';
-import { createNodeFiles } from '../fakes/files';
+import { fakeFiles } from '../fakes/files';
 import { createLibsql } from '../fakes/libsql';
 import { makeFolder, removeFolder } from '../folder';
 
@@ -25,7 +25,7 @@ export async function readNotes(
   try {
     const sql = createLibsql(folder);
     const pace = new Pace(systemClock);
-    const spool = new Spool(createNodeFiles(folder), pace);
+    const spool = new Spool(fakeFiles(folder), pace);
     const files = [];
     for (const { name, create } of inputs) {
       files.push(await spool.take(name, path => create(sql.locate(path))));

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import type { AudioDevices } from '../../../src/ports/audio';
-import { inBackground, lifecycle } from '../lifecycle';
+import { inBackground, browserLifecycle } from '../lifecycle';
 import { lastingSwitch, type Switch } from '../switches';
-import { durationOf, player } from './player';
-import { recorder } from './recorder';
+import { durationOf, browserPlayer } from './player';
+import { browserRecorder } from './recorder';
 
 export const microphoneDenied = lastingSwitch('microphone-denied');
 export const incomingCall: Switch = createStore(() => ({ on: false }));
@@ -21,7 +21,7 @@ async function browserAllows(): Promise<boolean> {
   return state !== 'denied';
 }
 
-export const audio: AudioDevices = {
+export const browserAudio: AudioDevices = {
   microphone: {
     async request() {
       if (microphoneDenied.getState().on) return false;
@@ -38,15 +38,15 @@ export const audio: AudioDevices = {
     },
     allowed: async () => !microphoneDenied.getState().on && browserAllows(),
   },
-  recorder,
-  player,
+  recorder: browserRecorder,
+  player: browserPlayer,
   focus: {
     claim: () => Promise.resolve(!incomingCall.getState().on),
     abandon: () => Promise.resolve(),
     onLost(listener) {
       const stops = [
         incomingCall.subscribe(({ on }) => on && listener('call')),
-        lifecycle.subscribe(to => to === 'background' && listener(to)),
+        browserLifecycle.subscribe(to => to === 'background' && listener(to)),
       ];
       return () => stops.forEach(stop => stop());
     },

@@ -26,7 +26,7 @@ function playFrom({ positionMs, speed }: Partial<Cue>): Promise<void> {
   return speaker.play();
 }
 
-export const player: Player = {
+export const browserPlayer: Player = {
   async start(path, cue, events) {
     await load(speaker, path);
     speaker.onended = () => events.onEnd();

@@ -1,5 +1,5 @@
 import { TICK_MS, type Recorder } from '../../../src/ports/audio';
-import { clock } from '../clock';
+import { browserClock } from '../clock';
 import { callDisk } from '../disk/client';
 
 const LONGEST_STEP_MS = 5000;
@@ -13,7 +13,7 @@ function peakDecibels(analyser: AnalyserNode): number {
 }
 
 /** Chromium has no AAC encoder, so the MP4 holds Opus. As on a phone, a take plays only once it is stopped. */
-export const recorder: Recorder = {
+export const browserRecorder: Recorder = {
   async start(path, onTick) {
     const stream = await navigator.mediaDevices.getUserMedia({
       audio: { channelCount: 1 },
@@ -31,9 +31,9 @@ export const recorder: Recorder = {
     media.start();
 
     let positionMs = 0;
-    let countedUntil = clock.now();
+    let countedUntil = browserClock.now();
     const ticker = setInterval(() => {
-      const now = clock.now();
+      const now = browserClock.now();
       const passed = media.state === 'recording' ? now - countedUntil : 0;
       const reached = positionMs + passed;
       const decibels = peakDecibels(analyser);
