@@ -3,7 +3,7 @@ import { clipPath } from '../model/paths';
 import type { PrivateFiles } from '../ports/files';
 import type { Clips } from '../store/NoteStore';
 
-/** The only code that deletes a clip. What it cannot delete stays in the ledger for the next sweep. */
+/** Deletes the clips that the ledger lists as discarded. What it cannot delete stays there for the next sweep. */
 export function createSweeper(
   clips: Clips,
   files: PrivateFiles,
