@@ -3,7 +3,6 @@ import { createDecipheriv, scryptSync } from 'node:crypto';
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
-import { duplicateNote } from '../../src/editing/duplicate';
 import { readGuard } from '../../src/lock/guard';
 import { NotesDamaged } from '../../src/lock/noteLocks';
 import {
@@ -12,6 +11,7 @@ import {
   readRecoveryCode,
 } from '../../src/lock/recoveryCode';
 import { newNote } from '../../src/model/content';
+import { duplicateNote } from '../../src/notebook/duplicate';
 import { runNotebook } from '../../src/notebook/run';
 import { LockClosed, SealBroken } from '../../src/ports/sealer';
 import { StorageFull } from '../../src/store/errors';

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { duplicateNote } from '../../src/editing/duplicate';
 import { newNote } from '../../src/model/content';
+import { duplicateNote } from '../../src/notebook/duplicate';
 import { openStore } from '../../src/store/open';
 import { addNotes, restartApp, settle } from '../../test/app';
 import {

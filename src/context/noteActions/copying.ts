@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { duplicateNote } from '../../editing/duplicate';
 import { isWrittenType } from '../../model/content';
 import type { NoteType } from '../../model/note';
+import { duplicateNote } from '../../notebook/duplicate';
 import { useExport } from '../export';
 import { useFeedback } from '../feedback';
 import { useRequireAccess } from '../lock';

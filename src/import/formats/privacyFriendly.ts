@@ -106,7 +106,7 @@ export const friendlyBackup: Format = {
         const note = v.parse(noteSchema, row);
         const name = baseNameOf(note.content);
         const sound = new Embedded().add(sounds.get(name) ?? '').entry(name);
-        const kind = KINDS[Number(note.type)];
+        const kind = KINDS[Number(note.type)] ?? '';
         return {
           ...(await contentOf(kind, () => note.content, sound)),
           title: note.name,
@@ -122,7 +122,7 @@ export const friendlyBackup: Format = {
 };
 
 async function contentOf(
-  kind: string | undefined,
+  kind: string,
   read: () => string | Promise<string>,
   entry: Entry | undefined,
 ): Promise<Content> {
