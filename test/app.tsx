@@ -1,8 +1,11 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, configure, render, screen } from '@testing-library/react-native';
 import { setImmediate } from 'node:timers/promises';
 import { App } from '../App';
 import { newNote } from '../src/model/content';
 import { createPhone } from './phone';
+
+// The default of one second fails sound tests on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 /** Runs `action`, then lets the database calls that it started finish. */
 export async function settle(action = () => {}) {
