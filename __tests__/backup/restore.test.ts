@@ -12,6 +12,7 @@ import {
   PASSPHRASE,
   text,
 } from '../../test/backup/notebooks';
+import { tarOf } from '../../test/import/samples';
 import { inPieces, memorySink, withFlippedBit } from '../../test/streams';
 
 const STROKE = { color: '#26323A', width: 2, erase: false, points: [[1, 2]] };
@@ -228,12 +229,17 @@ describe('a refused backup changes nothing', () => {
         ),
       ),
     );
-    const other = memorySink();
-    await pipe(
-      inPieces(Buffer.from('a letter')),
-      await encryptTo(rig.crypto, PASSPHRASE, other),
-    );
-    await expectFault('foreign', other.bytes());
+    for (const [fault, content] of [
+      ['foreign', Buffer.from('a letter')],
+      ['unsupported', tarOf({ 'privacy-notes/settings.json': '{}' })],
+    ]) {
+      const other = memorySink();
+      await pipe(
+        inPieces(content),
+        await encryptTo(rig.crypto, PASSPHRASE, other),
+      );
+      await expectFault(fault, other.bytes());
+    }
     await expectFault('cancelled', plain, null, {
       signal: AbortSignal.abort(),
     });
