@@ -5,6 +5,7 @@ import { browserAudio } from './standins/audio';
 import { browserBackButton } from './standins/backButton';
 import { browserClock } from './standins/clock';
 import { browserCrypto } from './standins/crypto';
+import { browserDisplay } from './standins/display';
 import { browserFilePicker } from './standins/filePicker';
 import { browserFiles } from './standins/files';
 import { browserFolders } from './standins/folders';
@@ -22,6 +23,7 @@ export const services: Services = {
   backButton: browserBackButton,
   clock: browserClock,
   crypto: browserCrypto,
+  display: browserDisplay,
   filePicker: browserFilePicker,
   files: browserFiles,
   folders: browserFolders,

@@ -5,6 +5,7 @@ import { fakeAudio } from './fakes/audio';
 import { fakeBackButton } from './fakes/backButton';
 import { fakeClock } from './fakes/clock';
 import { fakeCrypto } from './fakes/crypto';
+import { fakeDisplay } from './fakes/display';
 import { fakeFilePicker } from './fakes/filePicker';
 import { fakeFiles } from './fakes/files';
 import { fakeFolders } from './fakes/folders';
@@ -51,6 +52,7 @@ export function createPhone() {
       ...lasting,
       audio: fakeAudio({ files, clock, lifecycle }),
       backButton: fakeBackButton(),
+      display: fakeDisplay(),
       lifecycle,
       screenEdges: fakeScreenEdges(),
       sql: fakeSql(folder),

@@ -12,6 +12,7 @@ import { clipPath } from '../../src/model/paths';
 import { openStore } from '../../src/store/open';
 import { fakeAudio } from '../../test/fakes/audio';
 import { fakeClock } from '../../test/fakes/clock';
+import { fakeDisplay } from '../../test/fakes/display';
 import { fakeFiles } from '../../test/fakes/files';
 import { fakeLifecycle } from '../../test/fakes/lifecycle';
 import { playable } from '../../test/fakes/sound';
@@ -69,9 +70,11 @@ async function setUp({ os = 'android', vault = {} } = {}) {
         ]),
       };
       const phone = fakeAudio(ports, os);
+      const display = fakeDisplay();
       const audio = createAudio({
         ...ports,
         devices: phone,
+        display,
         store,
         drafts,
         vault: { ...createPlainVault(files), ...vault },
@@ -89,6 +92,7 @@ async function setUp({ os = 'android', vault = {} } = {}) {
         store,
         drafts,
         phone,
+        display,
         audio,
         recording,
         notices,
@@ -149,13 +153,13 @@ async function tearDown() {
 
 afterEach(tearDown);
 
-function expectAtRest({ phone, state }) {
+function expectAtRest({ phone, display, state }) {
   expect(state().phase).toBe('idle');
   expect(phone).toMatchObject({
-    screenKeptOn: false,
     hasFocus: false,
     sound: { recorder: null, player: null, ticking: false, leakedRecorders: 0 },
   });
+  expect(display.keptOn).toBe(false);
 }
 
 async function expectOnlyClip(rig, clip) {
@@ -277,7 +281,7 @@ describe('recording', () => {
   test('the screen stays on for five minutes, and locking it by hand keeps the clip and says why', async () => {
     const rig = await setUp();
     await rig.record(5 * MINUTE);
-    expect(rig.phone.screenKeptOn).toBe(true);
+    expect(rig.display.keptOn).toBe(true);
     rig.lifecycle.go('background');
     await rig.settle();
     expect(await rig.clip()).toMatchObject({ durationMs: 5 * MINUTE });
@@ -556,9 +560,9 @@ describe.each(['android', 'ios'])('playback on %s', os => {
   test('keeps the screen on only while it plays', async () => {
     const { rig, playback } = await openPlayer();
     await playback.play();
-    expect(rig.phone.screenKeptOn).toBe(true);
+    expect(rig.display.keptOn).toBe(true);
     await playback.pause();
-    expect(rig.phone.screenKeptOn).toBe(false);
+    expect(rig.display.keptOn).toBe(false);
   });
 
   test('skips no further than either end', async () => {

@@ -49,8 +49,8 @@ test('a backup without encryption takes a second yes', async () => {
 });
 
 test('the screen stays on during a backup, and Cancel leaves no file', async () => {
-  const { folders, audio } = (await startBackup()).services;
-  const keepScreenOn = jest.spyOn(audio, 'keepScreenOn');
+  const { folders, display } = (await startBackup()).services;
+  const keepScreenOn = jest.spyOn(display, 'keepOn');
   let resume;
   folders.whileWriting = () => new Promise(resolve => (resume = resolve));
   await choose();

@@ -36,7 +36,7 @@ async function openImport(notes = [], settings = {}) {
       expect(filesIn('tmp')).toEqual([]);
       expect(app.services.filePicker.held).toBe(0);
       expect(app.gate.isLocked()).toBe(false);
-      expect(app.services.audio.screenKeptOn).toBe(false);
+      expect(app.services.display.keptOn).toBe(false);
     },
   };
 }
@@ -230,7 +230,7 @@ test('Cancel while reading, Cancel at the preview and Back all change nothing', 
   const release = services.sql.hold(/settings/);
   await choose(files);
   await see('Reading your files');
-  expect(services.audio.screenKeptOn).toBe(true);
+  expect(services.display.keptOn).toBe(true);
   await tap('Cancel');
   await settle(release);
   await see('Bring your notes here');

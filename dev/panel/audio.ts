@@ -1,8 +1,5 @@
-import {
-  incomingCall,
-  microphoneDenied,
-  screenKeptOn,
-} from '../standins/audio';
+import { incomingCall, microphoneDenied } from '../standins/audio';
+import { screenKeptOn } from '../standins/display';
 import { openedSettings } from '../standins/systemSettings';
 import type { PanelSection } from './types';
 

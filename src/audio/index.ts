@@ -5,6 +5,7 @@ import { createMailbox } from '../model/mailbox';
 import type { Clip } from '../model/note';
 import type { AudioDevices } from '../ports/audio';
 import type { Clock } from '../ports/clock';
+import type { Display } from '../ports/display';
 import type { PrivateFiles } from '../ports/files';
 import type { Lifecycle } from '../ports/lifecycle';
 import type { NoteStore } from '../store/NoteStore';
@@ -17,6 +18,7 @@ import type { ClipVault } from './vault';
 
 interface Needs {
   readonly devices: AudioDevices;
+  readonly display: Display;
   readonly clock: Clock;
   readonly files: PrivateFiles;
   readonly lifecycle: Lifecycle;

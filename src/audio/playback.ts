@@ -4,6 +4,7 @@ import { clamp } from '../model/clamp';
 import type { Clip } from '../model/note';
 import { clipPath } from '../model/paths';
 import type { AudioDevices } from '../ports/audio';
+import type { Display } from '../ports/display';
 import type { PrivateFiles } from '../ports/files';
 import type { Lifecycle } from '../ports/lifecycle';
 import type { BorrowedClip, ClipVault } from './vault';
@@ -36,6 +37,7 @@ export interface Playback {
 
 export interface PlaybackNeeds {
   readonly devices: AudioDevices;
+  readonly display: Display;
   readonly files: PrivateFiles;
   readonly lifecycle: Lifecycle;
   readonly vault: ClipVault;
@@ -44,7 +46,7 @@ export interface PlaybackNeeds {
 }
 
 export function createPlayback(
-  { devices, files, lifecycle, vault, turn }: PlaybackNeeds,
+  { devices, display, files, lifecycle, vault, turn }: PlaybackNeeds,
   noteId: string,
   clip: Clip,
 ): Playback {
@@ -61,7 +63,7 @@ export function createPlayback(
   async function fallSilent() {
     if (!get().playing) return;
     set({ playing: false });
-    devices.keepScreenOn(false);
+    display.keepOn(false);
     await focus.abandon();
   }
 
@@ -93,7 +95,7 @@ export function createPlayback(
     if (!(await focus.claim('play'))) return set({ fault: 'busy' });
     set({ playing: true });
     // A screen that timed out would end the playback.
-    devices.keepScreenOn(true);
+    display.keepOn(true);
     if (get().positionMs >= clip.durationMs) set({ positionMs: 0 });
     if (loaded) return player.resume(get());
 

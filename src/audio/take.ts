@@ -4,6 +4,7 @@ import { newId } from '../model/id';
 import type { AudioBody } from '../model/note';
 import { clipPath } from '../model/paths';
 import type { AudioDevices } from '../ports/audio';
+import type { Display } from '../ports/display';
 import type { Clips } from '../store/NoteStore';
 import { createMeter, type Reading } from './meter';
 import type { ClipVault } from './vault';
@@ -12,6 +13,7 @@ export type AudioDraft = Draft<AudioBody>;
 
 export interface TakeNeeds {
   readonly devices: AudioDevices;
+  readonly display: Display;
   readonly clips: Clips;
   readonly drafts: Drafts;
   readonly vault: ClipVault;
@@ -30,7 +32,7 @@ export class LiveTake {
   ) {}
 
   async begin(onReading: (reading: Reading) => void): Promise<void> {
-    const { devices, clips } = this.needs;
+    const { devices, display, clips } = this.needs;
     const { file } = this;
     if (!(await devices.focus.claim('record'))) throw new MicrophoneBusy();
     try {
@@ -39,7 +41,7 @@ export class LiveTake {
       await devices.recorder.start(clipPath(file), tick =>
         onReading(this.meter.read(tick)),
       );
-      devices.keepScreenOn(true);
+      display.keepOn(true);
     } catch (error) {
       await Promise.allSettled([this.releaseDevices()]);
       await Promise.allSettled([clips.discard(file)]);
@@ -80,11 +82,11 @@ export class LiveTake {
   }
 
   private async releaseDevices(): Promise<void> {
-    const { devices } = this.needs;
+    const { devices, display } = this.needs;
     try {
       await devices.recorder.stop();
     } finally {
-      devices.keepScreenOn(false);
+      display.keepOn(false);
       await devices.focus.abandon();
     }
   }

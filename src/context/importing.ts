@@ -47,8 +47,8 @@ export function useImport(shown: boolean): Importing {
   const working = step.kind === 'reading' || step.kind === 'writing';
   useEffect(() => {
     if (!working) return;
-    services.audio.keepScreenOn(true);
-    return () => services.audio.keepScreenOn(false);
+    services.display.keepOn(true);
+    return () => services.display.keepOn(false);
   }, [services, working]);
 
   async function run(signal: AbortSignal): Promise<Outcome | ImportStep> {

@@ -71,6 +71,7 @@ export async function assembleNotebook(services: Services): Promise<Notebook> {
   };
   const audio = createAudio({
     devices: { ...services.audio, microphone },
+    display: services.display,
     clock,
     files,
     lifecycle,

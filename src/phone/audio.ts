@@ -1,4 +1,3 @@
-import type * as KeepAwake from '@sayem314/react-native-keep-awake';
 import type { createSound } from 'react-native-nitro-sound';
 import type Permissions from 'react-native-permissions';
 import type { AudioDevices } from '../ports/audio';
@@ -10,7 +9,6 @@ interface AudioLibraries {
   readonly sound: ReturnType<typeof createSound>;
   readonly session: Spec;
   readonly permissions: typeof Permissions;
-  readonly keepAwake: typeof KeepAwake;
   readonly os: string;
   /** The private folder, as a plain path. */
   readonly root: string;
@@ -20,7 +18,6 @@ export function phoneAudio({
   sound,
   session,
   permissions,
-  keepAwake,
   os,
   root,
 }: AudioLibraries): AudioDevices {
@@ -49,10 +46,6 @@ export function phoneAudio({
     async durationOf(path) {
       const ms = Math.round(await session.measure(locate(path)));
       return ms > 0 ? ms : null;
-    },
-    keepScreenOn(on) {
-      if (on) keepAwake.activateKeepAwake();
-      else keepAwake.deactivateKeepAwake();
     },
   };
 }

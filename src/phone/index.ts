@@ -16,6 +16,7 @@ import { phoneAlarms } from './alarms';
 import { phoneAudio } from './audio';
 import { phoneBackButton } from './backButton';
 import { phoneCrypto } from './crypto';
+import { phoneDisplay } from './display';
 import { phoneFilePicker } from './filePicker';
 import { phoneFiles, privateFolder } from './files';
 import { phoneFolders } from './folders';
@@ -38,13 +39,13 @@ export const services: Services = {
     sound: createSound(),
     session,
     permissions,
-    keepAwake,
     os,
     root,
   }),
   backButton: phoneBackButton(BackHandler),
   clock: systemClock,
   crypto: phoneCrypto(quickCrypto),
+  display: phoneDisplay(keepAwake),
   filePicker: phoneFilePicker({ picker, fileAccess, os, root }),
   files: phoneFiles({ base64, blobUtil, fileAccess, os }),
   folders: phoneFolders({ picker, fileAccess, root }),

@@ -67,5 +67,4 @@ export interface AudioDevices {
   readonly focus: AudioFocus;
   /** A file's length in milliseconds, found without a sound. Null when it does not play. */
   durationOf(path: string): Promise<number | null>;
-  keepScreenOn(on: boolean): void;
 }

@@ -3,6 +3,7 @@ import type { AudioDevices } from './audio';
 import type { BackButton } from './backButton';
 import type { Clock } from './clock';
 import type { Crypto } from './crypto';
+import type { Display } from './display';
 import type { FilePicker } from './filePicker';
 import type { PrivateFiles } from './files';
 import type { Folders } from './folders';
@@ -22,6 +23,7 @@ export interface Services {
   readonly backButton: BackButton;
   readonly clock: Clock;
   readonly crypto: Crypto;
+  readonly display: Display;
   readonly filePicker: FilePicker;
   readonly files: PrivateFiles;
   readonly folders: Folders;

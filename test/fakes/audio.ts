@@ -15,7 +15,6 @@ export function fakeAudio({ files, clock, lifecycle }, os = 'android') {
     requests: 0,
     onCall: false,
     hasFocus: false,
-    screenKeptOn: false,
   };
 
   const permissions = {
@@ -44,12 +43,7 @@ export function fakeAudio({ files, clock, lifecycle }, os = 'android') {
     onHidden: emitter(hidings),
   };
 
-  const keepAwake = {
-    activateKeepAwake: () => (phone.screenKeptOn = true),
-    deactivateKeepAwake: () => (phone.screenKeptOn = false),
-  };
-
-  const libraries = { sound: sound.library, session, permissions, keepAwake };
+  const libraries = { sound: sound.library, session, permissions };
   return Object.assign(phone, phoneAudio({ ...libraries, os, root: ROOT }), {
     sound: sound.state,
     /** Lets time pass for the recorder, the player and the timers. */

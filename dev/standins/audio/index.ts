@@ -7,7 +7,6 @@ import { browserRecorder } from './recorder';
 
 export const microphoneDenied = lastingSwitch('microphone-denied');
 export const incomingCall: Switch = createStore(() => ({ on: false }));
-export const screenKeptOn: Switch = createStore(() => ({ on: false }));
 
 // On a phone, access is changed in the system's settings, which takes the user out of the app and back.
 microphoneDenied.subscribe(() => {
@@ -52,5 +51,4 @@ export const browserAudio: AudioDevices = {
     },
   },
   durationOf,
-  keepScreenOn: on => screenKeptOn.setState({ on }),
 };

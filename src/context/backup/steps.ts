@@ -53,10 +53,10 @@ export function useSteps(): Steps {
 
       signal.addEventListener('abort', () => show(shown.share));
       show(0);
-      services.audio.keepScreenOn(true);
+      services.display.keepOn(true);
       return lock
         .keepKey(() => task({ signal, onProgress }))
-        .finally(() => services.audio.keepScreenOn(false));
+        .finally(() => services.display.keepOn(false));
     },
 
     report: report =>
