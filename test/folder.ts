@@ -1,4 +1,10 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import {
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -8,4 +14,13 @@ export function makeFolder() {
 
 export function removeFolder(folder: string) {
   rmSync(folder, { recursive: true, force: true });
+}
+
+/** Every file's bytes, one character each. */
+export function bytesIn(folder: string) {
+  return readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .map(name => join(folder, name))
+    .filter(path => statSync(path).isFile())
+    .map(path => readFileSync(path, 'latin1'))
+    .join('\n');
 }

@@ -26,13 +26,17 @@ export async function launchWith(notes = [], settings = {}) {
   return { ...app, ids: stored.map(note => note.id) };
 }
 
+export async function pressOn(element) {
+  await fireEvent.press(element);
+  await settle();
+}
+
+export const shows = words => expect(screen.getByText(words)).toBeOnTheScreen();
+
 /** Presses controls by name, in turn. Of two with one name, it takes the one on top. */
 export async function tap(...names) {
   for (const name of names) {
-    await fireEvent.press(
-      (await screen.findAllByRole(CONTROLS, { name })).at(-1),
-    );
-    await settle();
+    await pressOn((await screen.findAllByRole(CONTROLS, { name })).at(-1));
   }
 }
 

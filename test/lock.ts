@@ -1,6 +1,5 @@
-import { readdirSync, readFileSync, statSync } from 'node:fs';
-import { join } from 'node:path';
 import { playable } from './fakes/sound';
+import { bytesIn } from './folder';
 
 export const PASSPHRASE = 'four unrelated test words';
 
@@ -47,14 +46,6 @@ export const SECRET_NOTES = [
     },
   },
 ];
-
-export function bytesIn(folder) {
-  return readdirSync(folder, { recursive: true })
-    .map(name => join(folder, name))
-    .filter(path => statSync(path).isFile())
-    .map(path => readFileSync(path, 'latin1'))
-    .join('\n');
-}
 
 export function tracesIn({ folder }) {
   const marks = /zq(text|item|voice|later)|mdat |97,3,89,7|#8A56B0|123,321/g;

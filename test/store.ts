@@ -1,11 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { openStore } from '../src/store/open';
 import { fakeClock } from './fakes/clock';
 import { fakeLifecycle } from './fakes/lifecycle';
 import { fakeSealer } from './fakes/sealer';
 import { fakeSql } from './fakes/sql';
-import { makeFolder, removeFolder } from './folder';
+import { bytesIn, makeFolder, removeFolder } from './folder';
 
 /** The real store on real files, with no app around it. */
 export async function openTestStore(folder = makeFolder()) {
@@ -20,11 +18,7 @@ export async function openTestStore(folder = makeFolder()) {
     store,
     folder,
     lifecycle: fakeLifecycle(),
-    /** Every file's bytes, one character each. */
-    bytes: () =>
-      readdirSync(folder)
-        .map(name => readFileSync(join(folder, name), 'latin1'))
-        .join('\n'),
+    bytes: () => bytesIn(folder),
     /** Runs SQL on a connection of its own. */
     async inspect(sql: string, params = []) {
       const database = await parts.sql.open('notes.db');

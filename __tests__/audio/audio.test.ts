@@ -1,14 +1,12 @@
 import { Mutex } from 'async-mutex';
 import fc from 'fast-check';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { createAudio } from '../../src/audio';
 import { levelOf, outline, resample } from '../../src/audio/levels';
 import { createPlainVault } from '../../src/audio/vault';
 import { createDrafts } from '../../src/editing/drafts';
 import { createI18n } from '../../src/i18n';
 import { clipPath } from '../../src/model/paths';
+import { MINUTE_MS } from '../../src/model/time';
 import { openStore } from '../../src/store/open';
 import { fakeAudio } from '../../test/fakes/audio';
 import { fakeClock } from '../../test/fakes/clock';
@@ -17,14 +15,14 @@ import { fakeFiles } from '../../test/fakes/files';
 import { fakeLifecycle } from '../../test/fakes/lifecycle';
 import { playable } from '../../test/fakes/sound';
 import { fakeSql } from '../../test/fakes/sql';
+import { makeFolder, removeFolder } from '../../test/folder';
 
-const MINUTE = 60_000;
 const { t } = createI18n('en');
 const rigs = [];
 
 /** The audio rules on a real store and real files, with one new audio note open. */
 async function setUp({ os = 'android', vault = {} } = {}) {
-  const root = mkdtempSync(join(tmpdir(), 'audio-'));
+  const root = makeFolder();
   const files = fakeFiles(root);
   const busy = new Set();
   let run = 0;
@@ -147,7 +145,7 @@ async function setUp({ os = 'android', vault = {} } = {}) {
 async function tearDown() {
   for (const rig of rigs.splice(0)) {
     await rig.kill();
-    rmSync(rig.root, { recursive: true });
+    removeFolder(rig.root);
   }
 }
 
@@ -184,7 +182,7 @@ describe.each(['android', 'ios'])('recording on %s', os => {
     const rig = await setUp({ os });
     await rig.record(2000);
     await rig.recording.pause();
-    rig.phone.pass(MINUTE);
+    rig.phone.pass(MINUTE_MS);
     await rig.recording.resume();
     rig.phone.pass(1000, -160);
     await rig.stop();
@@ -234,12 +232,12 @@ describe.each(['android', 'ios'])('recording on %s', os => {
 
   test('stops at 60 minutes', async () => {
     const rig = await setUp({ os });
-    await rig.record(60 * MINUTE - 100);
+    await rig.record(60 * MINUTE_MS - 100);
     expect(rig.state().phase).toBe('recording');
     rig.phone.pass(100);
     await rig.settle();
     const clip = await rig.clip();
-    expect(clip.durationMs).toBe(60 * MINUTE);
+    expect(clip.durationMs).toBe(60 * MINUTE_MS);
     expect(clip.waveform).toHaveLength(96);
     expect(rig.notices).toMatchObject([{ reason: 'limit' }]);
     expectAtRest(rig);
@@ -280,11 +278,11 @@ describe.each(['android', 'ios'])('recording on %s', os => {
 describe('recording', () => {
   test('the screen stays on for five minutes, and locking it by hand keeps the clip and says why', async () => {
     const rig = await setUp();
-    await rig.record(5 * MINUTE);
+    await rig.record(5 * MINUTE_MS);
     expect(rig.display.keptOn).toBe(true);
     rig.lifecycle.go('background');
     await rig.settle();
-    expect(await rig.clip()).toMatchObject({ durationMs: 5 * MINUTE });
+    expect(await rig.clip()).toMatchObject({ durationMs: 5 * MINUTE_MS });
     expect(rig.notices).toMatchObject([{ reason: 'background' }]);
     expectAtRest(rig);
   });
@@ -294,7 +292,7 @@ describe('recording', () => {
     async minutes => {
       const rig = await setUp();
       await rig.record(2000);
-      rig.phone.sound.recorder.skew = minutes * MINUTE;
+      rig.phone.sound.recorder.skew = minutes * MINUTE_MS;
       rig.phone.pass(2000);
       await rig.settle();
       expect(rig.state()).toMatchObject({
@@ -306,11 +304,11 @@ describe('recording', () => {
 
   test('stops at the limit even when the ticks have stalled', async () => {
     const rig = await setUp();
-    await rig.record(MINUTE);
+    await rig.record(MINUTE_MS);
     rig.phone.sound.ticking = false;
-    rig.phone.pass(59 * MINUTE);
+    rig.phone.pass(59 * MINUTE_MS);
     await rig.settle();
-    expect(await rig.clip()).toMatchObject({ durationMs: 60 * MINUTE });
+    expect(await rig.clip()).toMatchObject({ durationMs: 60 * MINUTE_MS });
   });
 
   test('stops while there is still room to finish the file', async () => {
@@ -430,7 +428,7 @@ describe('re-recording', () => {
     expect(await rig.onDisk()).toHaveLength(2);
 
     rig.sql.full = false;
-    rig.clock.advance(MINUTE);
+    rig.clock.advance(MINUTE_MS);
     await rig.settle();
     expect(await rig.clip()).toMatchObject({ durationMs: 2000 });
     await expectOnlyClip(rig, await rig.clip());
@@ -520,7 +518,7 @@ describe('launch', () => {
 describe.each(['android', 'ios'])('playback on %s', os => {
   async function openPlayer(vault) {
     const rig = await setUp({ os, vault });
-    const clip = await rig.storeClip(MINUTE);
+    const clip = await rig.storeClip(MINUTE_MS);
     const playback = rig.audio.playback(rig.draft.id, clip);
     const detach = playback.attach();
     await rig.settle();
@@ -534,7 +532,7 @@ describe.each(['android', 'ios'])('playback on %s', os => {
     await Promise.all([playback.play(), playback.play()]);
     rig.phone.pass(2000);
     expect(shown()).toMatchObject({ playing: true, positionMs: 33_000 });
-    rig.phone.pass(MINUTE);
+    rig.phone.pass(MINUTE_MS);
     await rig.settle();
     expect(shown()).toMatchObject({ playing: false, positionMs: 0 });
     expectAtRest(rig);
@@ -570,8 +568,8 @@ describe.each(['android', 'ios'])('playback on %s', os => {
     await playback.play();
     await playback.skip(-10_000);
     expect(shown()).toMatchObject({ playing: true, positionMs: 0 });
-    await playback.skip(2 * MINUTE);
-    expect(shown()).toMatchObject({ playing: false, positionMs: MINUTE });
+    await playback.skip(2 * MINUTE_MS);
+    expect(shown()).toMatchObject({ playing: false, positionMs: MINUTE_MS });
     await playback.play();
     expect(shown()).toMatchObject({ playing: true, positionMs: 0 });
   });

@@ -11,13 +11,14 @@ import {
   readRecoveryCode,
 } from '../../src/lock/recoveryCode';
 import { newNote } from '../../src/model/content';
+import { MINUTE_MS } from '../../src/model/time';
 import { duplicateNote } from '../../src/notebook/duplicate';
 import { runNotebook } from '../../src/notebook/run';
 import { LockClosed, SealBroken } from '../../src/ports/sealer';
 import { StorageFull } from '../../src/store/errors';
 import { fakeCrypto } from '../../test/fakes/crypto';
+import { bytesIn } from '../../test/folder';
 import {
-  bytesIn,
   PASSPHRASE,
   RECORDING,
   SECRET_NOTES,
@@ -27,7 +28,6 @@ import {
 import { createPhone } from '../../test/phone';
 
 const OTHER = 'quite another passphrase';
-const MINUTE = 60_000;
 const [DIARY, GIFTS, MEMO, MAP] = ['diary', 'gifts', 'memo', 'map'];
 const ALL = [DIARY, GIFTS, MEMO, MAP];
 
@@ -180,7 +180,7 @@ describe('locking', () => {
 
   test('only the title is listed and searched, and a reminder loses even that', async () => {
     const rig = await setUp({ locked: [] });
-    await rig.reminders.set(DIARY, { at: rig.clock.now() + 5 * MINUTE });
+    await rig.reminders.set(DIARY, { at: rig.clock.now() + 5 * MINUTE_MS });
     await rig.lock.setLocked(ALL, true);
     await idle();
     const find = search =>
@@ -451,7 +451,7 @@ test('the guard outside the database follows the lock, and a launch mends it', a
 describe('the key', () => {
   test.each([
     ['stays for 59 seconds', 59_000, 'open'],
-    ['goes after a minute', MINUTE, 'closed'],
+    ['goes after a minute', MINUTE_MS, 'closed'],
     ['goes when the clock was put back', -10_000, 'closed'],
     ['stays when the network nudged the clock', -500, 'open'],
   ])('%s in the background', async (_, ms, status) => {
@@ -472,7 +472,7 @@ describe('the key', () => {
 
     await lock.open(PASSPHRASE);
     lifecycle.go('background');
-    clock.advance(MINUTE);
+    clock.advance(MINUTE_MS);
     expect(status()).toBe('closed');
   });
 
@@ -483,10 +483,10 @@ describe('the key', () => {
         rig.lifecycle.go('background');
         rig.clock.set(rig.clock.now() + ms);
       });
-    await stay(4 * MINUTE);
+    await stay(4 * MINUTE_MS);
     rig.lifecycle.go('foreground');
     expect(rig.status()).toBe('open');
-    await stay(60 * MINUTE);
+    await stay(60 * MINUTE_MS);
     expect(rig.status()).toBe('closed');
   });
 
@@ -500,7 +500,10 @@ describe('the key', () => {
   test('is not taken from a passphrase that was sent just before a long absence', async () => {
     const rig = await setUp({ locked: [] });
     await rig.lock.close();
-    await Promise.all([rig.lock.open(PASSPHRASE), rig.leaveFor(60 * MINUTE)]);
+    await Promise.all([
+      rig.lock.open(PASSPHRASE),
+      rig.leaveFor(60 * MINUTE_MS),
+    ]);
     expect(rig.status()).toBe('closed');
   });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addNotes, launchApp, restartApp, settle } from '../../test/app';
 import { playable } from '../../test/fakes/sound';
+import { pressOn } from '../../test/lists';
 import { finishPresenting } from '../../test/stack';
 
 const MICROPHONE_OFF =
@@ -9,18 +10,13 @@ const MICROPHONE_OFF =
 const button = name => screen.getAllByRole('button', { name }).at(-1);
 const seekBar = () => screen.getByLabelText('Playback position');
 
-async function press(element) {
-  await fireEvent.press(element);
-  await settle();
-}
-
-const tap = name => press(button(name));
+const tap = name => pressOn(button(name));
 
 async function newAudioNote() {
   const app = await launchApp();
   const { audio, files } = app.phone.services;
   await tap('New note');
-  await press(screen.getByLabelText('New audio note'));
+  await pressOn(screen.getByLabelText('New audio note'));
   const pass = ms => settle(() => audio.pass(ms));
   return {
     ...app.phone.services,
@@ -111,7 +107,7 @@ test('Re-record asks first, and deleting the note removes the file', async () =>
   expect(seekBar()).toHaveAccessibilityValue({ max: 2 });
 
   await tap('More options');
-  await press(screen.getByText('Delete'));
+  await pressOn(screen.getByText('Delete'));
   await tap('Delete');
   await waitFor(async () => expect(await clips()).toEqual([]));
 });
@@ -168,7 +164,7 @@ test('a missing file is explained, and a recovered one is offered at launch', as
   const { phone } = await launchApp();
   const clip = { file: 'gone.m4a', durationMs: 5000, waveform: [] };
   await addNotes(phone, { title: 'Lost', body: { type: 'audio', clip } });
-  await press(screen.getByText('Lost'));
+  await pressOn(screen.getByText('Lost'));
   await screen.findByText(/file is missing/);
   expect(button('Play')).toBeDisabled();
 

@@ -2,10 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { launchApp, restartApp, settle } from '../../test/app';
 import { editJson, forge } from '../../test/backup/forge';
 import { DAY, openRig, PASSPHRASE } from '../../test/backup/notebooks';
-import { launchWith, tap, textNote, type } from '../../test/lists';
+import { launchWith, shows, tap, textNote, type } from '../../test/lists';
 import { withFlippedBit } from '../../test/streams';
-
-const shows = words => expect(screen.getByText(words)).toBeOnTheScreen();
 
 async function startBackup() {
   const app = await launchWith([textNote('Groceries')]);

@@ -1,10 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '../../src/model/time';
 import { restartApp, settle } from '../../test/app';
 import {
   launchWith,
   pressRow,
   rows,
   select,
+  shows,
   tap,
   textNote,
   type,
@@ -13,10 +15,8 @@ import {
 import { PASSPHRASE, RECORDING, SECRET_NOTES, tamper } from '../../test/lock';
 
 const OTHER = 'quite another passphrase';
-const MINUTE = 60_000;
 const DIARY_TEXT = SECRET_NOTES[0].body.text;
 
-const shows = text => expect(screen.getByText(text)).toBeOnTheScreen();
 const noteText = () => screen.getByLabelText('Note text');
 
 /** Every word and label in the tree, hidden or not. */
@@ -128,7 +128,7 @@ describe('a locked note', () => {
 
     await leave(app);
     const release = app.services.sql.hold();
-    await returnAfter(app, MINUTE);
+    await returnAfter(app, MINUTE_MS);
     expect(rendered()).not.toContain('zqlater');
     await settle(release);
     await enter();
@@ -192,7 +192,7 @@ describe('a locked note', () => {
       await select('Diary');
       await tap('Export');
       await leave(app);
-      await returnAfter(app, minutes * MINUTE);
+      await returnAfter(app, minutes * MINUTE_MS);
       await settle(() => pick(folder));
       if (minutes > 5) {
         expect(folders.names()).toEqual([]);
@@ -208,7 +208,7 @@ describe('a locked note', () => {
     const { audio, clock, lifecycle } = app.services;
     audio.microphone.request = async () => {
       lifecycle.go('background');
-      clock.set(clock.now() + 2 * MINUTE);
+      clock.set(clock.now() + 2 * MINUTE_MS);
       lifecycle.go('foreground');
       return true;
     };
@@ -217,7 +217,7 @@ describe('a locked note', () => {
     await tap('More options', 'Lock note', 'Record');
     await settle(() => audio.pass(3000));
     await leave(app);
-    await returnAfter(app, MINUTE);
+    await returnAfter(app, MINUTE_MS);
     await tap('Continue in a new note');
     await enter();
     await settle(() => audio.pass(2000));
@@ -305,7 +305,7 @@ describe('asking whenever the app opens', () => {
   test('says that other notes are only hidden, and takes titles off reminders', async () => {
     const { ids, reminders, services } = await launch({ lock: 'open' });
     await settle(() =>
-      reminders.set(ids[4], { at: services.clock.now() + 5 * MINUTE }),
+      reminders.set(ids[4], { at: services.clock.now() + 5 * MINUTE_MS }),
     );
     await openLockSettings();
     shows(/hides your other notes.*does not encrypt them/);
@@ -335,7 +335,7 @@ describe('asking whenever the app opens', () => {
         else await leave(app);
         await settle(() => arrive(app.phone.services, app.ids[4]));
         expect(screen.queryByText(NOTE_WORDS)).toBeNull();
-        await returnAfter(app.phone, MINUTE);
+        await returnAfter(app.phone, MINUTE_MS);
         shows('Privacy Notes is locked');
         expect(rendered()).not.toMatch(NOTE_WORDS);
 
@@ -355,12 +355,12 @@ describe('asking whenever the app opens', () => {
     expect(screen.getAllByText(/pinned|Delete .*\?/i)).toHaveLength(2);
     await leave(app);
     expect(screen.queryByText(/./)).toBeNull();
-    await returnAfter(app, MINUTE);
+    await returnAfter(app, MINUTE_MS);
     expect(rendered()).not.toMatch(/zq|Shopping|pinned|Delete/i);
 
     await type('Passphrase', PASSPHRASE);
     await leave(app);
-    await returnAfter(app, MINUTE);
+    await returnAfter(app, MINUTE_MS);
     expect(screen.getByLabelText('Passphrase')).toHaveDisplayValue('');
     await enter();
     expect(noteText()).toHaveDisplayValue('zqplain and more');

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { newNote } from '../../src/model/content';
+import { DAY_MS } from '../../src/model/time';
 import { duplicateNote } from '../../src/notebook/duplicate';
 import { openStore } from '../../src/store/open';
 import { addNotes, restartApp, settle } from '../../test/app';
@@ -17,7 +18,6 @@ import {
 } from '../../test/lists';
 import { createPhone } from '../../test/phone';
 
-const DAY_MS = 86_400_000;
 const KEEPING = { keepDeleted: true, confirmDelete: false };
 const reminder = {
   at: '2027-01-07T10:00:00.000Z',

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { emptyBody } from '../../src/model/content';
 import { NOTE_TYPES } from '../../src/model/note';
 import { newReminder } from '../../src/model/reminder';
+import { HOUR_MS } from '../../src/model/time';
 import { phoneMomentPicker } from '../../src/phone/momentPicker';
 import { addNotes, launchApp, restartApp, settle } from '../../test/app';
 import { createPhone } from '../../test/phone';
 import { finishPresenting } from '../../test/stack';
 import { setTimeZone } from '../../test/timeZone';
 
-const HOUR = 3_600_000;
 const NOW = Date.UTC(2027, 0, 7, 9);
 const OFF = "Notifications are off. Reminders can't ring.";
 
@@ -18,7 +18,7 @@ let phone, alarms;
 const note = (title, hours = null, frequency = null) => ({
   title,
   body: { type: 'text', text: '' },
-  reminder: hours && newReminder(NOW + hours * HOUR, NOW, frequency),
+  reminder: hours && newReminder(NOW + hours * HOUR_MS, NOW, frequency),
 });
 
 async function launchWith(...fields) {
@@ -49,7 +49,7 @@ const returnToApp = () =>
   settle(() => phone.services.lifecycle.go('foreground'));
 
 async function ringAfter(hours) {
-  phone.services.clock.set(NOW + hours * HOUR);
+  phone.services.clock.set(NOW + hours * HOUR_MS);
   await settle(alarms.deliverDue);
   return alarms.state.getState().shown.at(-1);
 }
@@ -102,13 +102,15 @@ describe('the sheet', () => {
     await fireEvent.changeText(screen.getByLabelText('Title'), 'Boiler');
     await pressBell();
     await press('Save');
-    expect(alarms.armed()).toMatchObject([{ title: 'Boiler', at: NOW + HOUR }]);
+    expect(alarms.armed()).toMatchObject([
+      { title: 'Boiler', at: NOW + HOUR_MS },
+    ]);
   });
 
   test('Acceptance check 9: a past time is rejected with the earliest valid one', async () => {
     await launchWith(note('Boiler'));
     await openSheet('Boiler');
-    await pick('Time', NOW - HOUR);
+    await pick('Time', NOW - HOUR_MS);
     await press('Save');
     expect(screen.getByText(/at least 1 minute ahead.*9:01/)).toBeOnTheScreen();
     expect(times()).toEqual([]);
@@ -279,7 +281,7 @@ describe('the lists', () => {
   test('a note shows its reminder’s time until it has passed', async () => {
     await launchWith(note('Boiler', 2.5));
     expect(await screen.findByText(/11:30/)).toBeOnTheScreen();
-    await settle(() => phone.services.clock.advance(3 * HOUR));
+    await settle(() => phone.services.clock.advance(3 * HOUR_MS));
     expect(screen.queryByText(/11:30/)).toBeNull();
   });
 

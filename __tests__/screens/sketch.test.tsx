@@ -2,21 +2,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SKETCH_LIMITS } from '../../src/model/sketch/strokes';
 import { addNotes, launchApp, restartApp, settle } from '../../test/app';
+import { pressOn } from '../../test/lists';
 import { createPhone } from '../../test/phone';
 import { crowdedSketch, ink, line, PAGE, sketchOf } from '../../test/sketches';
 
 const TOUCH = { down: 1, move: 2, up: 3 };
 
 const control = name => screen.getByLabelText(name);
-const press = name => tap(control(name));
-const pressText = text => tap(screen.getByText(text));
+const press = name => pressOn(control(name));
+const pressText = text => pressOn(screen.getByText(text));
 const layOut = (layout = PAGE) =>
   fireEvent(control('Canvas'), 'layout', { nativeEvent: { layout } });
-
-async function tap(element) {
-  await fireEvent.press(element);
-  await settle();
-}
 
 // The library's own test helper sends no raw touches.
 function send(kind, [x, y]) {

@@ -2,12 +2,12 @@ import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { emptyBody, newNote } from '../../src/model/content';
 import { NOTE_TYPES } from '../../src/model/note';
+import { DAY_MS } from '../../src/model/time';
 import { LockClosed, SealBroken } from '../../src/ports/sealer';
 import { NoteMissing } from '../../src/store/errors';
 import { openStore } from '../../src/store/open';
 import { openTestStore } from '../../test/store';
 
-const DAY = 24 * 60 * 60 * 1000;
 const ALL = { shelf: 'notes', sort: 'modified' };
 
 const text = value => ({ type: 'text', text: value });
@@ -273,7 +273,7 @@ test('the trash keeps a note for 30 days, and a previous version lasts a week', 
   const edited = await add(text('first draft'));
   await save(edited, { body: text('final') }, true);
 
-  rig.clock.advance(7 * DAY);
+  rig.clock.advance(7 * DAY_MS);
   await store.upkeep.expire();
   expect(await store.versions.previous(edited.id)).toEqual({
     title: 'Diary',
@@ -281,7 +281,7 @@ test('the trash keeps a note for 30 days, and a previous version lasts a week', 
     updatedAt: edited.updatedAt,
   });
 
-  rig.clock.advance(23 * DAY);
+  rig.clock.advance(23 * DAY_MS);
   await store.upkeep.expire();
   expect(await rig.inspect('SELECT * FROM versions')).toEqual([]);
   expect(await store.notes.get(trashed.id)).toEqual(trashed);

@@ -1,8 +1,7 @@
 import { newNote } from '../../src/model/content';
+import { HOUR_MS } from '../../src/model/time';
 import { startScrubbing } from '../../src/upkeep/scrubbing';
 import { openTestStore } from '../../test/store';
-
-const HOUR = 60 * 60 * 1000;
 
 let rig;
 let busy;
@@ -26,7 +25,7 @@ async function pass(ms) {
 const scrubs = () => rig.sql.log.filter(({ sql }) => sql === 'VACUUM').length;
 
 test('nothing is rewritten while no scrub is owed', async () => {
-  await pass(3 * HOUR);
+  await pass(3 * HOUR_MS);
   expect(scrubs()).toBe(0);
 });
 
@@ -36,7 +35,7 @@ test('a deletion is scrubbed once, after five idle seconds', async () => {
   expect(scrubs()).toBe(0);
   await pass(1);
   expect(scrubs()).toBe(1);
-  await pass(3 * HOUR);
+  await pass(3 * HOUR_MS);
   expect(scrubs()).toBe(1);
 });
 
@@ -83,7 +82,7 @@ test('on a full disk the scrub stays owed and is tried again', async () => {
   await pass(5000);
   expect(await rig.store.upkeep.scrubOwed()).toBe(true);
   rig.sql.full = false;
-  await pass(HOUR + 5000);
+  await pass(HOUR_MS + 5000);
   expect(await rig.store.upkeep.scrubOwed()).toBe(false);
 });
 
@@ -92,8 +91,8 @@ test('old trash expires and leaves the files while the app stays open', async ()
     trashedAt: new Date(rig.clock.now()).toISOString(),
   });
   await pass(10_000);
-  rig.clock.set(rig.clock.now() + 30 * 24 * HOUR);
-  await pass(HOUR + 5000);
+  rig.clock.set(rig.clock.now() + 30 * 24 * HOUR_MS);
+  await pass(HOUR_MS + 5000);
   expect(scrubs()).toBe(1);
   expect(rig.bytes().includes('secret')).toBe(false);
 });
@@ -101,6 +100,6 @@ test('old trash expires and leaves the files while the app stays open', async ()
 test('once stopped it does nothing', async () => {
   await rig.store.notes.remove([note.id]);
   stop();
-  await pass(3 * HOUR);
+  await pass(3 * HOUR_MS);
   expect(scrubs()).toBe(0);
 });
