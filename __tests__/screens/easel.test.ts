@@ -54,7 +54,8 @@ test('draw, undo, redo, clear, save and reopen agree with a simple model', async
           visit.easel.choose({ erase });
           visit.easel.press(finger(0, ++x, 5));
           visit.easel.lift(finger(0, x, 5));
-          record([...pages[at], `${x} ${erase}`]);
+          if (!erase || pages[at].length > 0)
+            record([...pages[at], `${x} ${erase}`]);
         };
         const steps = {
           draw: () => tap(false),
