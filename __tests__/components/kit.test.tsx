@@ -2,13 +2,12 @@ import {
   act,
   fireEvent,
   render,
-  renderHook,
   screen,
   within,
 } from '@testing-library/react-native';
 import { StrictMode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { AccessibilityInfo, Appearance } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { AppText } from '../../src/components/AppText';
 import { Button } from '../../src/components/Button';
 import { Dialog } from '../../src/components/Dialog';
@@ -18,7 +17,7 @@ import { TextField } from '../../src/components/TextField';
 import { FeedbackProvider, useFeedback } from '../../src/context/feedback';
 import { createI18n } from '../../src/i18n';
 import { StorageFull } from '../../src/store/errors';
-import { useTheme } from '../../src/theme';
+import { themes } from '../../src/theme';
 
 const i18n = createI18n('en-GB');
 const wrapper = ({ children }) => (
@@ -142,16 +141,21 @@ test('a tap outside does not close a dialog that holds input', async () => {
 test('text runs the way its first letter does', async () => {
   await render(
     <>
-      <AppText>1. مرحبا world</AppText>
-      <AppText>Say مرحبا</AppText>
+      <AppText ownSide>1. مرحبا world</AppText>
+      <AppText>العمل</AppText>
+      <AppText ownSide>Say مرحبا</AppText>
       <TextField label="Title" value="שלום" />
     </>,
   );
   expect(screen.getByText('1. مرحبا world')).toHaveStyle({
     writingDirection: 'rtl',
-    textAlign: 'right',
+    textAlign: 'end',
   });
-  expect(screen.getByText('Say مرحبا')).not.toHaveStyle({ textAlign: 'right' });
+  expect(screen.getByText('العمل')).toHaveStyle({
+    writingDirection: 'rtl',
+    textAlign: 'start',
+  });
+  expect(screen.getByText('Say مرحبا')).not.toHaveStyle({ textAlign: 'end' });
   expect(screen.getByLabelText('Title')).toHaveStyle({
     writingDirection: 'rtl',
   });
@@ -167,9 +171,8 @@ function luminance(hex) {
 
 test.each(['light', 'dark'])(
   '%s text keeps a contrast of 4.5 on its grounds',
-  async scheme => {
-    jest.spyOn(Appearance, 'getColorScheme').mockReturnValue(scheme);
-    const { colors, dark } = (await renderHook(useTheme)).result.current;
+  scheme => {
+    const { colors, dark } = themes[scheme];
     const grounds = [
       'background',
       'surface',

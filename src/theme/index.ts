@@ -1,5 +1,4 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
 import {
   Appearance,
   StyleSheet,
@@ -7,6 +6,7 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
+import { create } from 'zustand';
 
 const light = {
   background: '#EDF1F2',
@@ -124,20 +124,16 @@ function themeOf(colors: Colors): AppTheme {
   };
 }
 
-const themes = { light: themeOf(light), dark: themeOf(dark) };
-
-function watchScheme(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
+export const themes = { light: themeOf(light), dark: themeOf(dark) };
 
 const currentTheme = () =>
   Appearance.getColorScheme() === 'dark' ? themes.dark : themes.light;
 
-// In a browser `useColorScheme` can miss a change, which leaves a screen in two themes.
-export function useTheme(): AppTheme {
-  return useSyncExternalStore(watchScheme, currentTheme);
-}
+// Chromium drops the change event if the scheme is read first, as `useColorScheme` does in every render.
+export const useTheme = create<AppTheme>(set => {
+  Appearance.addChangeListener(() => set(currentTheme(), true));
+  return currentTheme();
+});
 
 /** Builds both sheets once, so that every instance of a component shares them. */
 export function themedSheet<
