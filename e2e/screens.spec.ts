@@ -52,8 +52,9 @@ test.describe('in Arabic', () => {
     expect(await leftOf(ar.notes.newNote)).toBe(16);
 
     await noteRow(page, 'Groceries').click();
-    expect(await leftOf(ar.common.back)).toBeGreaterThan(middle);
     const rice = page.getByRole('checkbox', { name: 'Rice' });
+    await expect(rice).toBeVisible();
+    expect(await leftOf(ar.common.back)).toBeGreaterThan(middle);
     const { y } = (await rice.boundingBox())!;
     await page.mouse.move(8, y + 24);
     await page.mouse.down();

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { restartApp, settle } from '../../test/app';
 import {
   launchWith,
@@ -120,6 +121,9 @@ describe('the list', () => {
     ]);
     await type('Search notes', '100%');
     expect(screen.getByText('No notes match "100%".')).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'No notes match "100%".',
+    );
     await tap('Clear search');
     expect(titles()).toHaveLength(3);
     expect(hits()).toEqual([]);

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { AccessibilityInfo } from 'react-native';
 import { addNotes, launchApp, settle } from '../../test/app';
 import { createPhone } from '../../test/phone';
 import { finishPresenting } from '../../test/stack';
@@ -41,6 +42,9 @@ test('a database from a newer version asks for an update', async () => {
 
   await launchApp(phone);
   expect(await screen.findByText(/Update the app/)).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    "Your notes couldn't be opened",
+  );
 });
 
 test('a first launch on a full disk succeeds on Retry once there is room', async () => {

@@ -329,7 +329,7 @@ const lock: Journey = {
   },
   'lock on': async v => {
     await v.tap('lock.code.done');
-    await v.tapRow('lock.guard.label', 'switch');
+    await v.sees('lock.status.open');
   },
   'locked note in the list': async v => {
     await v.tap('common.back');
@@ -338,8 +338,20 @@ const lock: Journey = {
     await v.choose(['lock.lock.action', { count: 1 }]);
     await v.sees(['lock.lock.done', { count: 1 }]);
   },
-  'app locked': async v => {
+  'locked note, wrong passphrase': async v => {
     await v.choose('lock.lockNow');
+    await v.open('Groceries');
+    await enterPassphrase(v, 'incorrect');
+    await v.sees('lock.open.wrong');
+  },
+  'app locked': async v => {
+    await enterPassphrase(v, PASSPHRASE);
+    await v.sees('checklist.add');
+    await v.tap('common.back');
+    await v.tap('settings.title', 'tab');
+    await v.tapRow('lock.title');
+    await v.tapRow('lock.guard.label', 'switch');
+    await v.tap('lock.lockNow');
     await v.sees('lock.open.app');
   },
   recovery: v => v.tap('lock.open.useCode'),

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { TONES } from './tones';
 import type { Action } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { useRoom } from './useRoom';
 
 interface Props {
   message: string;
@@ -25,15 +26,18 @@ export function Banner({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const { fill, ink } = TONES[tone === 'error' ? 'danger' : 'tonal'];
+  const { largeText } = useRoom();
   useAnnouncement(message);
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
       <View style={styles.message}>
-        <Icon
-          name={icon ?? (tone === 'error' ? 'warning' : 'info')}
-          size={20}
-          color={ink}
-        />
+        {!largeText && (
+          <Icon
+            name={icon ?? (tone === 'error' ? 'warning' : 'info')}
+            size={20}
+            color={ink}
+          />
+        )}
         <AppText role="alert" variant="detail" color={ink} style={styles.text}>
           {message}
         </AppText>

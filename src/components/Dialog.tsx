@@ -29,7 +29,7 @@ export function Dialog({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <AppText variant="heading" role="heading">
+          <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
             {title}
           </AppText>
           {message !== undefined && <AppText color="muted">{message}</AppText>}

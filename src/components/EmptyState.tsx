@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { radii, spacing, themedSheet } from '../theme';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import { Emblem } from './Emblem';
+import { clearOfFloatingButton } from './FloatingButton';
+import type { IconName } from './Icon';
 import type { Action } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 import { useRoom } from './useRoom';
@@ -23,27 +25,22 @@ export function EmptyState({
   action,
   children,
 }: Props): ReactElement {
-  const styles = useStyles();
-  const { short } = useRoom();
+  const { largeText } = useRoom();
   const failed = icon === 'warning';
   useAnnouncement(failed || icon === 'search' ? title : undefined);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[
+        styles.content,
+        largeText && clearOfFloatingButton,
+      ]}
     >
-      {!short && (
-        <View style={[styles.badge, failed && styles.failed]}>
-          <Icon
-            name={icon}
-            size={40}
-            color={failed ? 'error' : 'onPrimaryContainer'}
-          />
-        </View>
-      )}
+      <Emblem icon={icon} />
       <AppText
         role={failed ? 'alert' : undefined}
         variant="note"
+        maxFontSizeMultiplier={1.5}
         style={[styles.text, styles.title]}
       >
         {title}
@@ -59,7 +56,7 @@ export function EmptyState({
   );
 }
 
-const useStyles = themedSheet(colors => ({
+const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     alignItems: 'center',
@@ -67,14 +64,7 @@ const useStyles = themedSheet(colors => ({
     gap: spacing.sm,
     padding: spacing.lg,
   },
-  badge: {
-    marginBottom: spacing.sm,
-    padding: 28,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primaryContainer,
-  },
-  failed: { backgroundColor: colors.raised },
   text: { width: '100%', maxWidth: 420, textAlign: 'center' },
   title: { fontWeight: '600' },
   action: { marginTop: spacing.sm },
-}));
+});

@@ -39,7 +39,7 @@ export function Omissions({
             <AppText>
               {items
                 .filter(item => item.reason === reason)
-                .map(item => `• ${item.title}`)
+                .map(item => `•\u00A0${item.title}`)
                 .join('\n')}
             </AppText>
           </View>

@@ -164,14 +164,15 @@ export function FeedbackProvider({
       notice.action ? TOAST_WITH_ACTION_MS : TOAST_MS,
       notice.message.length * READING_MS_PER_CHARACTER,
     );
-    const timers = [
-      setTimeout(
-        () => board.setState({ fading: true }),
-        lasts - durations.leave,
-      ),
-      setTimeout(() => board.setState({ notice: null }), lasts),
-    ];
-    return () => timers.forEach(timer => clearTimeout(timer));
+    const fade = setTimeout(
+      () => board.setState({ fading: true }),
+      lasts - durations.leave,
+    );
+    const end = setTimeout(() => board.setState({ notice: null }), lasts);
+    return () => {
+      clearTimeout(fade);
+      clearTimeout(end);
+    };
   }, [board, notice, covering]);
 
   useEffect(() => {

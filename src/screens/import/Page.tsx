@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Icon, type IconName } from '../../components/Icon';
+import { Emblem } from '../../components/Emblem';
+import type { IconName } from '../../components/Icon';
 import type { Action } from '../../components/Touchable';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { radii, spacing, themedSheet } from '../../theme';
+import { spacing } from '../../theme';
 
 export interface PageProps {
   icon?: IconName;
@@ -28,20 +29,12 @@ export function Page({
   other,
   children,
 }: PageProps): ReactElement {
-  const styles = useStyles();
-  const failed = icon === 'warning';
   useAnnouncement(title);
   return (
     <>
       <ScrollView tabIndex={0}>
         <View style={styles.news}>
-          <View style={[styles.badge, failed && styles.failed]}>
-            <Icon
-              name={icon}
-              size={32}
-              color={failed ? 'error' : 'onPrimaryContainer'}
-            />
-          </View>
+          <Emblem icon={icon} size={30} />
           <AppText
             role="heading"
             aria-level={2}
@@ -69,20 +62,13 @@ export function Page({
   );
 }
 
-const useStyles = themedSheet(colors => ({
+const styles = StyleSheet.create({
   news: {
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  badge: {
-    marginBottom: spacing.xs,
-    padding: 20,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primaryContainer,
-  },
-  failed: { backgroundColor: colors.raised },
   words: { width: '100%', maxWidth: 420, textAlign: 'center' },
   activity: { width: '100%', maxWidth: 420, marginTop: spacing.md },
   actions: {
@@ -93,4 +79,4 @@ const useStyles = themedSheet(colors => ({
     paddingVertical: 12,
   },
   action: { flexGrow: 1, maxWidth: '100%' },
-}));
+});

@@ -51,7 +51,7 @@ function Names({ alike }: { alike: readonly Remark[] }) {
       <AppText variant="detail" color="muted">
         {alike
           .slice(0, shown)
-          .map(({ name }) => `• ${name || t('importing.untitled')}`)
+          .map(({ name }) => `•\u00A0${name || t('importing.untitled')}`)
           .join('\n')}
       </AppText>
       {more > 0 && (

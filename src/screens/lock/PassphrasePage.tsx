@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { Emblem } from '../../components/Emblem';
 import { useLockPrompts } from '../../context/lock';
-import { radii, spacing, themedSheet } from '../../theme';
+import { spacing } from '../../theme';
 import { OpenForm } from './OpenForm';
 
 /** Stands in the place of what the closed lock hides. */
 export function PassphrasePage({ title }: { title: string }): ReactElement {
-  const styles = useStyles();
   const { ask } = useLockPrompts();
   return (
     <KeyboardAvoidingView
@@ -21,9 +20,7 @@ export function PassphrasePage({ title }: { title: string }): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <View style={styles.badge}>
-          <Icon name="lock" size={32} color="onPrimaryContainer" />
-        </View>
+        <Emblem icon="lock" size={30} />
         <AppText role="heading" variant="heading" style={styles.title}>
           {title}
         </AppText>
@@ -39,7 +36,7 @@ export function PassphrasePage({ title }: { title: string }): ReactElement {
   );
 }
 
-const useStyles = themedSheet(colors => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: {
     flexGrow: 1,
@@ -48,11 +45,6 @@ const useStyles = themedSheet(colors => ({
     gap: spacing.md,
     padding: spacing.sm,
   },
-  badge: {
-    padding: spacing.lg,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primaryContainer,
-  },
   title: { paddingHorizontal: spacing.md, textAlign: 'center' },
   form: { width: '100%', maxWidth: 420 },
-}));
+});

@@ -51,6 +51,7 @@ const useStyles = themedSheet(colors => ({
     backgroundColor: colors.primaryContainer,
   },
   code: {
+    writingDirection: 'ltr',
     textAlign: 'center',
     lineHeight: 40,
     letterSpacing: 2,

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Appear } from '../../components/Appear';
 import { Button } from '../../components/Button';
 import {
@@ -10,6 +10,7 @@ import {
 import { IconButton } from '../../components/IconButton';
 import { Popover, type Anchor } from '../../components/Popover';
 import { useOverlay } from '../../components/useOverlay';
+import { useRoom } from '../../components/useRoom';
 import { useToastClearance } from '../../context/feedback';
 import { NOTE_TYPES, type NoteType } from '../../model/note';
 import { radii, sizes, spacing } from '../../theme';
@@ -22,7 +23,7 @@ export function NewNoteMenu({
   const { t } = useTranslation();
   const overlay = useOverlay();
   const buttonRef = useRef<Anchor>(null);
-  const { width, height } = useWindowDimensions();
+  const { short } = useRoom();
   const { visible, onClose } = overlay.props;
   useToastClearance(FLOATING_BUTTON_REACH);
   return (
@@ -43,10 +44,7 @@ export function NewNoteMenu({
         <Appear motion="rise" style={styles.fan}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.types,
-              width > height && styles.paired,
-            ]}
+            contentContainerStyle={[styles.types, short && styles.paired]}
           >
             {NOTE_TYPES.map(type => (
               <Button

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { hashKey } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList, Keyboard } from 'react-native';
+import { Keyboard, type FlatList } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { clearOfFloatingButton } from '../../components/FloatingButton';
 import { useRowMotion } from '../../components/motion';

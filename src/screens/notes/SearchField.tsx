@@ -26,6 +26,7 @@ export function SearchField({ value, onChange }: Props): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
         style={styles.input}
       />
       {value !== '' && (

@@ -69,7 +69,7 @@ function SaveState({ draft }: Props): ReactElement | null {
       {locked && (
         <Icon name="lock" size={16} color="muted" label={t('lock.locked')} />
       )}
-      <AppText variant="caption" color="muted">
+      <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
         {t(`editor.status.${status}`)}
       </AppText>
     </View>
