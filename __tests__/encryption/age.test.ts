@@ -6,7 +6,7 @@ import { once } from 'node:events';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { inflateSync } from 'node:zlib';
-import { crypto as browserCrypto } from '../../dev/standins/crypto';
+import { browserCrypto } from '../../dev/standins/crypto';
 import {
   decryptFrom,
   encryptTo,
