@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { isBlank } from '../model/content';
 import type { NoteHead } from '../model/note';
+import { DAY_MS } from '../model/time';
 
 /** Moments are milliseconds since 1970, shown in the phone's time zone. */
 export interface Format {
@@ -20,7 +21,6 @@ export interface Format {
   number(value: number): string;
 }
 
-const DAY_MS = 86_400_000;
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 const DAY = { day: 'numeric', month: 'short' } as const;
 const WEEKDAY = { weekday: 'short' } as const;
