@@ -52,6 +52,11 @@ body {
   touch-action: none !important;
 }
 
+/* Gesture-handler asks the phone for the direction, and a browser always answers left to right. */
+html[dir='rtl'] div:has(> [data-testid='swipe-bin']) {
+  flex-direction: row-reverse !important;
+}
+
 /* On a phone, a multiline field grows with its text. */
 textarea {
   field-sizing: content;

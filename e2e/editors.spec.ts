@@ -1,8 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { expect, test } from './fixtures';
 import {
   button,
   chooseFromMenu,
+  dragBy,
   expectAccessible,
   field,
   goBack,
@@ -33,22 +34,6 @@ async function startChecklist(page: Page, lines: string[]): Promise<void> {
   await button(page, 'Add item').click();
   await expect(items(page)).toBeFocused();
   await page.keyboard.insertText(lines.join('\n'));
-}
-
-async function dragBy(
-  page: Page,
-  target: Locator,
-  dx: number,
-  dy: number,
-): Promise<void> {
-  await target.hover();
-  const { x, y, width, height } = (await target.boundingBox())!;
-  await page.mouse.down();
-  // A finger rests before it moves and before it lifts.
-  await page.waitForTimeout(300);
-  await page.mouse.move(x + width / 2 + dx, y + height / 2 + dy, { steps: 20 });
-  await page.waitForTimeout(300);
-  await page.mouse.up();
 }
 
 test('Acceptance check 3: checklist progress and reorder', async ({

@@ -1,7 +1,7 @@
 import ar from '../src/i18n/translations/ar';
 import de from '../src/i18n/translations/de';
 import { expect, test } from './fixtures';
-import { button, expectAccessible, noteRow } from './steps';
+import { button, dragBy, expectAccessible, field, noteRow } from './steps';
 import { findSpills } from './tour/spills';
 import { JOURNEYS } from './tour/states';
 import { Visitor } from './tour/visitor';
@@ -55,11 +55,7 @@ test.describe('in Arabic', () => {
     const rice = page.getByRole('checkbox', { name: 'Rice' });
     await expect(rice).toBeVisible();
     expect(await leftOf(ar.common.back)).toBeGreaterThan(middle);
-    const { y } = (await rice.boundingBox())!;
-    await page.mouse.move(8, y + 24);
-    await page.mouse.down();
-    await page.mouse.move(middle, y + 24, { steps: 10 });
-    await page.mouse.up();
+    await dragBy(page, field(page, ar.checklist.itemText).nth(2), 180, 0);
     await expect(rice).toBeHidden();
 
     await button(page, ar.common.back).click();

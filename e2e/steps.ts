@@ -71,3 +71,19 @@ export async function expectAccessible(page: Page): Promise<void> {
     })),
   ).toEqual([]);
 }
+
+export async function dragBy(
+  page: Page,
+  target: Locator,
+  dx: number,
+  dy: number,
+): Promise<void> {
+  await target.hover();
+  const { x, y, width, height } = (await target.boundingBox())!;
+  await page.mouse.down();
+  // A finger rests before it moves and before it lifts.
+  await page.waitForTimeout(300);
+  await page.mouse.move(x + width / 2 + dx, y + height / 2 + dy, { steps: 20 });
+  await page.waitForTimeout(300);
+  await page.mouse.up();
+}

@@ -27,7 +27,7 @@ export function ItemRow(props: Props): ReactElement {
   const { checklist, id, lifted } = props;
   const mirrored = useDirection() === 'rtl';
   const bin = () => (
-    <View style={styles.bin}>
+    <View testID="swipe-bin" style={styles.bin}>
       <Icon name="delete" color="onError" />
     </View>
   );
