@@ -58,6 +58,8 @@ export function createSqlCalls(pool: SAHPoolUtil): SqlCalls {
       return connections.push(database) - 1;
     },
     async query(connection, statement) {
+      // The store's small pages suit a phone, and would undo the size chosen above.
+      if (statement.sql.startsWith('PRAGMA page_size =')) return [];
       const [file] = statement.params ?? [];
       if (/^\s*ATTACH\b/i.test(statement.sql) && typeof file === 'string') {
         await adopt(file.slice(1));
