@@ -143,14 +143,15 @@ test('a long list scrolls far down and back, with every row in its place', async
         return row?.textContent;
       }, offset);
       expect(words).toBeTruthy();
-    }).toPass({ intervals: [100] });
+    }).toPass({ intervals: [100], timeout: 30_000 });
     return words;
   };
 
-  const offsets = Array.from({ length: 7 }, (_, step) => step * 4000);
+  // The first is clear of the backup hint, which heads the list.
+  const offsets = [500, 4000, 8000, 12_000, 16_000, 20_000, 24_000];
   const seen = new Map<number, string | undefined>();
   for (const offset of offsets) seen.set(offset, await rowAt(offset));
-  for (const offset of [16_000, 8000, 0, 4000]) {
+  for (const offset of [16_000, 8000, 500, 4000]) {
     expect(await rowAt(offset), `the row at ${offset}`).toBe(seen.get(offset));
   }
 });

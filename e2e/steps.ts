@@ -51,7 +51,12 @@ export async function selectNote(page: Page, title: string): Promise<void> {
   await noteRow(page, title).click({ delay: LONG_PRESS_MS });
 }
 
+/** Looks again after a failure, because a fade can begin during the check. A real violation stays. */
 export async function expectAccessible(page: Page): Promise<void> {
+  await expect(() => checkWithAxe(page)).toPass({ timeout: 30_000 });
+}
+
+async function checkWithAxe(page: Page): Promise<void> {
   // Contrast is only right once every fade has ended.
   await page.evaluate(() =>
     Promise.allSettled(

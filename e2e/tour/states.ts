@@ -108,6 +108,7 @@ const lists: Journey = {
   'delete question': async v => {
     await v.dismiss();
     await v.tap('common.delete');
+    await v.sees('actions.deleteFinal');
   },
   'toast with Undo': async v => {
     await v.dismiss();
