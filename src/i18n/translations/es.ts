@@ -725,7 +725,7 @@ export default {
     imported_other: '{{count, number}} notas importadas',
     importedDetail: 'Los archivos que elegiste siguen donde estaban.',
     showNotes: 'Ver notas',
-    chooseOthers: 'Elegir otros archivos',
+    chooseOthers: 'Otros archivos',
     nothingFound: 'No hay notas que importar',
     nothingFoundDetail: 'No se añadió nada. Abajo están los motivos.',
     nothingNew: 'Nada nuevo que importar',
@@ -822,7 +822,7 @@ export default {
       message:
         'Anota este código y guárdalo lejos del teléfono. Abre el bloqueo si olvidas tu frase de acceso y solo se muestra una vez.',
       warning:
-        'Sin la frase de acceso o este código, nadie puede abrir tus notas bloqueadas.',
+        'Sin la frase de acceso ni este código, nadie puede abrir tus notas bloqueadas.',
       done: 'Ya lo he anotado',
     },
     open: {

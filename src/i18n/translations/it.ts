@@ -216,7 +216,7 @@ export default {
     deleteTitle_one: 'Eliminare {{count, number}} nota?',
     deleteTitle_many: 'Eliminare {{count, number}} di note?',
     deleteTitle_other: 'Eliminare {{count, number}} note?',
-    deleteFinal: 'L’azione non può essere annullata.',
+    deleteFinal: 'L’azione è irreversibile.',
     deleteToTrash: 'Le note eliminate restano nel cestino per 30 giorni.',
     emptyTrashTitle: 'Svuotare il cestino?',
     stopKeepingTitle: 'Non conservare più le note eliminate?',
@@ -818,7 +818,7 @@ export default {
       message:
         'Annota questo codice e conservalo lontano dal telefono. Apre il blocco se dimentichi la passphrase e viene mostrato una sola volta.',
       warning:
-        'Senza la passphrase o questo codice, nessuno può aprire le tue note bloccate.',
+        'Senza la passphrase né questo codice, nessuno può aprire le tue note bloccate.',
       done: 'L’ho annotato',
     },
     open: {

@@ -822,7 +822,7 @@ export default {
       message:
         'Anote este código e guarde-o longe do celular. Ele abre o bloqueio se você esquecer a frase secreta e só é mostrado uma vez.',
       warning:
-        'Sem a frase secreta ou este código, ninguém consegue abrir suas notas bloqueadas.',
+        'Sem a frase secreta nem este código, ninguém consegue abrir suas notas bloqueadas.',
       done: 'Já anotei',
     },
     open: {
