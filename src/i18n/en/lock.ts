@@ -83,9 +83,9 @@ export default {
     done: 'The lock is off',
     stillOn: 'The lock is still on',
     damaged_one:
-      'The note below is damaged and stays locked. All others are unlocked. Delete it for good to turn the lock off.',
+      'The note below is damaged and stays locked. All others are unlocked. Delete the damaged note for good to turn the lock off.',
     damaged_other:
-      'The notes below are damaged and stay locked. All others are unlocked. Delete them for good to turn the lock off.',
+      'The notes below are damaged and stay locked. All others are unlocked. Delete the damaged notes for good to turn the lock off.',
   },
   lock: {
     action_one: 'Lock note',
