@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { EmptyState } from '../../components/EmptyState';
 import type { MenuItem } from '../../components/Menu';
 import { LateSpinner } from '../../components/Spinner';
+import { useRoom } from '../../components/useRoom';
 import { useNoteWindow } from '../../context/noteWindow';
 import type { NoteQuery, Shelf } from '../../model/listing';
 import { DatabaseDamaged } from '../../store/errors';
@@ -47,6 +48,7 @@ export function NoteBrowser({
   hint,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const filterStyle = useRoom().short ? styles.filter : styles.ownLine;
   const navigation = useNavigation();
   const filter = { shelf, categoryId, search: search.trim() };
   const notes = useNoteWindow(filter);
@@ -77,11 +79,11 @@ export function NoteBrowser({
       {shelf === 'notes' && <UnlistedNotes onOpen={open} />}
       {(!empty || narrowed) && (
         <View style={styles.filters}>
-          <View style={styles.filter}>
+          <View style={filterStyle}>
             <SearchField value={search} onChange={onSearch} />
           </View>
           {onCategory && (
-            <View style={styles.filter}>
+            <View style={filterStyle}>
               <CategoryChips value={categoryId} onChange={onCategory} />
             </View>
           )}
@@ -130,7 +132,7 @@ export function NoteBrowser({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // The two share a line where there is room, which leaves a phone on its side more rows.
+  // On a phone on its side the two share a line, which leaves room for more rows.
   filters: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -138,5 +140,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
     marginBottom: 10,
   },
+  ownLine: { width: '100%' },
   filter: { flexGrow: 1, flexBasis: 300, maxWidth: '100%' },
 });
