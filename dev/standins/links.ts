@@ -1,21 +1,17 @@
+import { createMailbox } from '../../src/model/mailbox';
 import type { Arrival, Links } from '../../src/ports/links';
 
 const LAUNCH_KEY = 'launch-arrival';
-const listeners = new Set<(arrival: Arrival) => void>();
+const arrivals = createMailbox<Arrival>();
 
-export const browserLinks: Links = {
-  subscribe(listener) {
-    listeners.add(listener);
-    const launch = sessionStorage.getItem(LAUNCH_KEY);
-    sessionStorage.removeItem(LAUNCH_KEY);
-    if (launch) listener(JSON.parse(launch) as Arrival);
-    return () => void listeners.delete(listener);
-  },
-};
+// Read as the page loads, so that an app still starting cannot take what is meant for the next launch.
+const launch = sessionStorage.getItem(LAUNCH_KEY);
+sessionStorage.removeItem(LAUNCH_KEY);
+if (launch) arrivals.post(JSON.parse(launch) as Arrival);
 
-export function arriveNow(arrival: Arrival): void {
-  for (const listener of listeners) listener(arrival);
-}
+export const browserLinks: Links = { subscribe: arrivals.receive };
+
+export const arriveNow: (arrival: Arrival) => void = arrivals.post;
 
 export function arriveAtNextLaunch(arrival: Arrival): void {
   sessionStorage.setItem(LAUNCH_KEY, JSON.stringify(arrival));
